@@ -1,0 +1,22 @@
+export const common = {
+  add: 'Add',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  loading: 'Loading',
+  retry: 'Try again',
+  save: 'Save',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  yesterday: 'Yesterday',
+  undo: 'Undo',
+  saveFailed: 'That couldn’t be saved. Free some space on this phone and try again.',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you changed here hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+} as const;
