@@ -1,0 +1,22 @@
+import type { EventContent } from '@nofri/contracts/event';
+
+import { addDays, countDaysBetween, type IsoDate } from '../dates/iso-date';
+import { getDatePart } from '../dates/wall-time';
+
+export type Schedule = Pick<EventContent, 'allDay' | 'start' | 'end' | 'tz'>;
+
+/** The fields that a recurrence rule is interpreted against. */
+export type ScheduleStart = Omit<Schedule, 'end'>;
+
+/** 0 when `start` and `end` share a date. */
+export function countSpanDays({ start, end }: Schedule): number {
+  return countDaysBetween(getDatePart(start), getDatePart(end));
+}
+
+/** Moves `schedule` to `startDate`, keeping its times of day and its span in days. */
+export function moveSchedule(schedule: Schedule, startDate: IsoDate): Schedule {
+  const { allDay, start, end, tz } = schedule;
+  const isSameDate = getDatePart(start) === getDatePart(end);
+  const endDate = isSameDate ? startDate : addDays(startDate, countSpanDays(schedule));
+  return { allDay, start: startDate + start.slice(10), end: endDate + end.slice(10), tz };
+}
