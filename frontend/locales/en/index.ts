@@ -8,6 +8,7 @@ import { events } from './events';
 import { practices } from './practices';
 import { readings } from './readings';
 import { reminders } from './reminders';
+import { repeats } from './repeats';
 import { search } from './search';
 import { settings } from './settings';
 import { sharing } from './sharing';
@@ -26,6 +27,7 @@ export const en = {
   practices,
   readings,
   reminders,
+  repeats,
   search,
   settings,
   sharing,
