@@ -5,3 +5,10 @@ export interface EventChanges {
   upserts: EventRecord[];
   removedIds: string[];
 }
+
+export interface EditContext {
+  /** An ISO instant. */
+  now: string;
+  /** The id of the record that the edit creates, if it creates one. */
+  newId: string;
+}

@@ -95,3 +95,11 @@ export function findPreviousOccurrenceDate(event: EventRecord, maxDate: IsoDate)
   }
   return null;
 }
+
+export function hasOccurrenceBefore(event: EventRecord, date: IsoDate): boolean {
+  return findPreviousOccurrenceDate(event, addDays(date, -1)) !== null;
+}
+
+export function hasOccurrenceAfter(event: EventRecord, date: IsoDate): boolean {
+  return findNextOccurrenceDate(event, addDays(date, 1)) !== null;
+}

@@ -1,0 +1,126 @@
+import type { EventContent, EventRecord } from '@nofri/contracts/event';
+
+import type { IsoDate } from '../dates/iso-date';
+import { getDatePart } from '../dates/wall-time';
+import type { EditScope } from './edit-scopes';
+import type { EditContext, EventChanges } from './event-changes';
+import { getOccurrenceContent } from './occurrence-content';
+import { hasOccurrenceAfter, hasOccurrenceBefore } from './series-dates';
+import { editAllOccurrences, editFollowingOccurrences, type SeriesContent } from './series-edits';
+
+/** The creator is left null: the store knows the account and sets it. */
+function buildRecord(series: SeriesContent, { now, newId }: EditContext): EventRecord {
+  return {
+    ...series,
+    id: newId,
+    sourceUid: null,
+    createdByUid: null,
+    createdByName: null,
+    updatedAt: now,
+    deleted: false,
+  };
+}
+
+function getSeriesContent(event: EventRecord): SeriesContent {
+  const { rrule, exdates, cutoffDate } = event;
+  return { ...getOccurrenceContent(event, getDatePart(event.start)), rrule, exdates, cutoffDate };
+}
+
+/**
+ * A synced id cannot change its calendar or lose an exdate, because exdates merge by union. Such an
+ * edit replaces the record; the replacement keeps `sourceUid`, so that an import still matches it.
+ */
+function replaceContent(
+  event: EventRecord,
+  series: SeriesContent,
+  context: EditContext,
+): EventChanges {
+  const exdates = new Set(series.exdates);
+  if (series.calendarId === event.calendarId && event.exdates.every((date) => exdates.has(date))) {
+    return { upserts: [{ ...event, ...series, updatedAt: context.now }], removedIds: [] };
+  }
+  const replacement = { ...buildRecord(series, context), sourceUid: event.sourceUid };
+  return { upserts: [replacement], removedIds: [event.id] };
+}
+
+export function createEvent(content: EventContent, context: EditContext): EventChanges {
+  const record = buildRecord({ ...content, exdates: [], cutoffDate: null }, context);
+  return { upserts: [record], removedIds: [] };
+}
+
+/** Copies the whole series, with its deleted occurrences. */
+export function duplicateEvent(event: EventRecord, context: EditContext): EventChanges {
+  return { upserts: [buildRecord(getSeriesContent(event), context)], removedIds: [] };
+}
+
+/** Assignees are cleared, because they are members of the previous calendar. */
+export function moveEvent(
+  event: EventRecord,
+  calendarId: string,
+  context: EditContext,
+): EventChanges {
+  if (calendarId === event.calendarId) return { upserts: [], removedIds: [] };
+  return replaceContent(
+    event,
+    { ...getSeriesContent(event), calendarId, assigneeUids: [] },
+    context,
+  );
+}
+
+/** Removes the record when no occurrence remains. */
+export function deleteEvent(
+  event: EventRecord,
+  occurrenceDate: IsoDate,
+  scope: EditScope,
+  { now }: Pick<EditContext, 'now'>,
+): EventChanges {
+  const removal = { upserts: [], removedIds: [event.id] };
+  if (!event.rrule || scope === 'all') return removal;
+  const hasRemaining =
+    hasOccurrenceBefore(event, occurrenceDate) ||
+    (scope === 'this' && hasOccurrenceAfter(event, occurrenceDate));
+  if (!hasRemaining) return removal;
+
+  const exclusion =
+    scope === 'this'
+      ? { exdates: [...new Set([...event.exdates, occurrenceDate])].sort() }
+      : { cutoffDate: [event.cutoffDate ?? occurrenceDate, occurrenceDate].sort()[0] };
+  return { upserts: [{ ...event, ...exclusion, updatedAt: now }], removedIds: [] };
+}
+
+/** Deletes the occurrences in `scope` from `event` and adds their edited form as a new record. */
+function splitSeries(
+  event: EventRecord,
+  occurrenceDate: IsoDate,
+  edited: EventContent,
+  scope: EditScope,
+  context: EditContext,
+): EventChanges {
+  const rrule = scope === 'this' ? null : edited.rrule;
+  const series = editFollowingOccurrences(event, occurrenceDate, { ...edited, rrule });
+  const exdates = rrule ? series.exdates.filter((date) => date > series.start) : [];
+  const { upserts, removedIds } = deleteEvent(event, occurrenceDate, scope, context);
+  return { upserts: [buildRecord({ ...series, exdates }, context), ...upserts], removedIds };
+}
+
+/**
+ * `edited` is the result of `getOccurrenceContent(event, occurrenceDate)` after the user's changes,
+ * with `adjustRrule` applied to each change of schedule. A single event ignores `scope`.
+ */
+export function saveEvent(
+  event: EventRecord,
+  occurrenceDate: IsoDate,
+  edited: EventContent,
+  scope: EditScope,
+  context: EditContext,
+): EventChanges {
+  if (!event.rrule) {
+    // Exdates left from a former series would hide occurrences of a new one.
+    const exdates = edited.rrule ? [] : event.exdates;
+    return replaceContent(event, { ...edited, exdates, cutoffDate: null }, context);
+  }
+  if (scope === 'this' || (scope === 'following' && hasOccurrenceBefore(event, occurrenceDate))) {
+    return splitSeries(event, occurrenceDate, edited, scope, context);
+  }
+  return replaceContent(event, editAllOccurrences(event, occurrenceDate, edited), context);
+}
