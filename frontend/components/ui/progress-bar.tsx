@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStylesHook } from '@/context/theme';
+
+/** `fraction` is 0 to 1. */
+export function ProgressBar({ label, fraction }: { label: string; fraction: number }): ReactNode {
+  const styles = useStyles();
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  track: { height: 8, overflow: 'hidden', borderRadius: 4, backgroundColor: palette.border },
+  fill: { height: 8, borderRadius: 4, backgroundColor: palette.link },
+}));
