@@ -17,8 +17,10 @@ export interface DateParts {
   day: number;
 }
 
-export const FIRST_SUPPORTED_DATE: IsoDate = '1900-01-01';
-export const LAST_SUPPORTED_DATE: IsoDate = '2099-12-31';
+export const FIRST_SUPPORTED_YEAR = 1900;
+export const LAST_SUPPORTED_YEAR = 2099;
+export const FIRST_SUPPORTED_DATE: IsoDate = `${FIRST_SUPPORTED_YEAR}-01-01`;
+export const LAST_SUPPORTED_DATE: IsoDate = `${LAST_SUPPORTED_YEAR}-12-31`;
 export const MILLISECONDS_PER_DAY = 86_400_000;
 
 const UNIX_EPOCH_JULIAN_DAY = 2_440_588;

@@ -1,0 +1,3 @@
+export type PracticeRoutes = { PracticeEditor: { practiceId?: string } };
+
+export const practiceScreens = null;

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function CalendarListScreen(): ReactNode {
+  return null;
+}

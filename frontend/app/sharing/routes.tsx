@@ -1,0 +1,3 @@
+export type SharingRoutes = { JoinCalendar: { code?: string } };
+
+export const sharingScreens = null;

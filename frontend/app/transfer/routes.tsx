@@ -1,0 +1,3 @@
+export type TransferRoutes = { Import: undefined; Backup: undefined };
+
+export const transferScreens = null;

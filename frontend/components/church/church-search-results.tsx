@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ChurchSearchResults(_props: { query: string }): ReactNode {
+  return null;
+}

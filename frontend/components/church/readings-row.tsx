@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ReadingsRow(_props: { date: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { Touchable } from '@/components/ui/touchable';
+import type { IsoDate } from '@/domain/dates/iso-date';
+import type { Occurrence } from '@/domain/events/occurrences';
+import { describeOccurrenceTime } from '@/domain/views/occurrence-text';
+import { useCalendarColor } from '@/hooks/use-calendar';
+import { useIs24HourClock } from '@/hooks/use-device';
+import { useOpenEvent } from '@/hooks/use-open-event';
+
+interface OccurrenceRowProps {
+  occurrence: Occurrence;
+  /** The day under which the row is listed. */
+  date: IsoDate;
+}
+
+export function OccurrenceRow({ occurrence, date }: OccurrenceRowProps): ReactNode {
+  const { event, occurrenceDate } = occurrence;
+  const openEvent = useOpenEvent();
+  const backgroundColor = useCalendarColor(event.calendarId);
+  const details = [
+    describeOccurrenceTime(occurrence, date, useIs24HourClock()),
+    event.location,
+  ].filter(Boolean);
+  return (
+    <Touchable
+      aria-label={[event.title, ...details].join(', ')}
+      onPress={() => openEvent(event, occurrenceDate)}
+      style={styles.row}
+    >
+      <View style={[styles.colorBar, { backgroundColor }]} />
+      <View style={styles.text}>
+        <AppText variant="label" numberOfLines={3}>
+          {event.title}
+        </AppText>
+        <AppText variant="secondary" numberOfLines={3}>
+          {details.join(' · ')}
+        </AppText>
+      </View>
+      {event.reminders.length > 0 && (
+        <Icon name="notifications-outline" size={17} color="textSecondary" />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 58,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  colorBar: { width: 4, alignSelf: 'stretch', borderRadius: 2 },
+  text: { flex: 1 },
+});

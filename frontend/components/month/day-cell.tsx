@@ -1,0 +1,132 @@
+import { memo, type ReactNode } from 'react';
+import { Pressable, Text, View } from 'react-native';
+
+import { FAST_ICONS } from '@/components/church/fast-icons';
+import { Icon } from '@/components/ui/icon';
+import { createStylesHook } from '@/context/theme';
+import type { IsoDate } from '@/domain/dates/iso-date';
+import { buildMonthCell } from '@/domain/views/month-cells';
+import type { CalendarSystem } from '@/domain/views/pages';
+import type { TapHandlers } from '@/hooks/use-double-tap';
+import { t } from '@/locales/i18n';
+import { COMPACT_FONT_SCALE, FONTS } from '@/styles/tokens';
+
+export const MAX_DOT_COUNT = 3;
+const NUMBER_FONT_SCALE = 1.5;
+const ACCESSIBILITY_ACTIONS = [{ name: 'addEvent', label: t('app.addEvent') }];
+
+/** Every prop is a primitive or stable, so a cell renders again only when its own day changes. */
+interface DayCellProps {
+  date: IsoDate;
+  system: CalendarSystem;
+  isToday: boolean;
+  showsMonthName: boolean;
+  eventCount: number;
+  /** The colours of the first events, separated by spaces. */
+  dotColors: string;
+  tapHandlers: TapHandlers;
+  onAddEvent: (date: IsoDate) => void;
+}
+
+export const DayCell = memo(function DayCell({
+  date,
+  system,
+  isToday,
+  showsMonthName,
+  eventCount,
+  dotColors,
+  tapHandlers,
+  onAddEvent,
+}: DayCellProps): ReactNode {
+  const styles = useStyles();
+  const cell = buildMonthCell(date, system);
+  const fastIcon = FAST_ICONS[cell.fast];
+  const phrases = [
+    isToday && t('common.today'),
+    cell.description,
+    eventCount > 0 && t('calendar.eventCount', { count: eventCount }),
+  ];
+  return (
+    <Pressable
+      role="button"
+      aria-label={phrases.filter(Boolean).join(', ')}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={() => onAddEvent(date)}
+      onPressIn={tapHandlers.startTap}
+      onPress={(event) => tapHandlers.endTap(date, event)}
+      style={({ pressed }) => [
+        styles.cell,
+        fastIcon && styles.fastCell,
+        cell.hasFeast && styles.feastCell,
+        pressed && styles.pressedCell,
+      ]}
+    >
+      <Text
+        maxFontSizeMultiplier={NUMBER_FONT_SCALE}
+        style={[styles.number, cell.hasFeast && styles.feastText, isToday && styles.todayNumber]}
+      >
+        {cell.dayNumber}
+      </Text>
+      <Text
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={[styles.otherDate, cell.hasFeast && styles.feastText]}
+      >
+        {showsMonthName
+          ? `${cell.otherDayNumber}\u00A0${cell.otherMonthName}`
+          : cell.otherDayNumber}
+      </Text>
+      {eventCount > 0 && (
+        <View style={styles.dots}>
+          {dotColors.split(' ').map((backgroundColor, index) => (
+            <View key={index} style={[styles.dot, { backgroundColor }]} />
+          ))}
+          {eventCount > MAX_DOT_COUNT && (
+            <Text allowFontScaling={false} style={styles.plus}>
+              +
+            </Text>
+          )}
+        </View>
+      )}
+      {fastIcon && <Icon name={fastIcon} size={10} color="fast" style={styles.fastMarker} />}
+      {cell.hasFeast && (
+        <Icon name="coptic-cross" size={10} color="feast" style={styles.feastMarker} />
+      )}
+    </Pressable>
+  );
+});
+
+const useStyles = createStylesHook((palette) => ({
+  cell: { flex: 1, alignItems: 'center', paddingTop: 6 },
+  fastCell: { backgroundColor: palette.fastBackground },
+  feastCell: { backgroundColor: palette.feastBackground },
+  pressedCell: { backgroundColor: palette.border },
+  number: {
+    minWidth: 28,
+    paddingHorizontal: 3,
+    paddingVertical: 4,
+    fontFamily: FONTS.semibold,
+    fontSize: 16,
+    lineHeight: 20,
+    textAlign: 'center',
+    color: palette.text,
+  },
+  todayNumber: {
+    overflow: 'hidden',
+    borderRadius: 14,
+    color: palette.onLink,
+    backgroundColor: palette.link,
+  },
+  otherDate: {
+    fontFamily: FONTS.medium,
+    fontSize: 11,
+    lineHeight: 14,
+    letterSpacing: -0.3,
+    color: palette.textSecondary,
+  },
+  feastText: { color: palette.feast },
+  dots: { height: 10, flexDirection: 'row', alignItems: 'center', gap: 3, marginTop: 1 },
+  dot: { width: 6, height: 6, borderRadius: 3 },
+  plus: { fontFamily: FONTS.bold, fontSize: 11, lineHeight: 11, color: palette.textSecondary },
+  fastMarker: { position: 'absolute', top: 3, start: 3 },
+  feastMarker: { position: 'absolute', top: 3, end: 3 },
+}));

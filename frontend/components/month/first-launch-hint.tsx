@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
+import { createStylesHook } from '@/context/theme';
+import { useSetting } from '@/hooks/use-setting';
+import { t } from '@/locales/i18n';
+import { RADII } from '@/styles/tokens';
+
+const MARKERS = [
+  { icon: 'coptic-cross', color: 'feast', label: t('calendar.hint.feast') },
+  { icon: 'leaf-outline', color: 'fast', label: t('church.fast.fast') },
+  { icon: 'leaf', color: 'fast', label: t('church.fast.strict') },
+] as const;
+
+export function FirstLaunchHint(): ReactNode {
+  const styles = useStyles();
+  const [isDismissed, setIsDismissed] = useSetting('isHintDismissed');
+  if (isDismissed) return null;
+  return (
+    <View style={styles.hint}>
+      <View style={styles.text}>
+        <AppText variant="smallLabel">{t('calendar.hint.gestures')}</AppText>
+        <View style={styles.legend}>
+          {MARKERS.map(({ icon, color, label }) => (
+            <View key={icon} style={styles.marker}>
+              <Icon name={icon} size={13} color={color} />
+              <AppText variant="secondary">{label}</AppText>
+            </View>
+          ))}
+          <View style={styles.marker}>
+            <Icon name="ellipse" size={8} />
+            <AppText variant="secondary">{t('calendar.hint.event')}</AppText>
+          </View>
+        </View>
+      </View>
+      <IconButton
+        isPlain
+        icon="close"
+        label={t('calendar.hint.dismiss')}
+        onPress={() => setIsDismissed(true)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  hint: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADII.card,
+    backgroundColor: palette.surfaceVariant,
+  },
+  text: { flex: 1, gap: 2, paddingStart: 14, paddingVertical: 9 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  marker: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+}));

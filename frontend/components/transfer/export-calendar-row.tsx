@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ExportCalendarRow(_props: { calendarId: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ExportYearButton(_props: { year: number }): ReactNode {
+  return null;
+}

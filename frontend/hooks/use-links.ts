@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useServices, useStores } from '@/context/runtime';
+import { isAppLink, parseLink } from '@/domain/links';
+import { t } from '@/locales/i18n';
+
+import { useOpenEvent } from './use-open-event';
+import { useOverlay } from './use-overlay';
+import { useShowDate } from './use-show-date';
+
+/** Returns a function that opens the screen of a `nofri://` link. */
+export function useOpenLink(): (url: string) => void {
+  const navigation = useNavigation();
+  const { device, events } = useStores();
+  const { showToast } = useOverlay();
+  const showDate = useShowDate();
+  const openEvent = useOpenEvent();
+
+  function showCurrentMonth(message?: string): void {
+    showDate(device.getState().today, 'month');
+    if (message) showToast({ message });
+  }
+
+  return (url) => {
+    const target = parseLink(url);
+    switch (target?.screen) {
+      case 'month':
+        return showCurrentMonth();
+      case 'day':
+        return showDate(target.date, 'day');
+      case 'practices':
+        return navigation.navigate('Tabs', { screen: 'Practices' }, { pop: true });
+      case 'digest':
+        return navigation.navigate('Digest', { date: target.date });
+      case 'synaxarium':
+        return navigation.navigate('Synaxarium', { date: target.date });
+      case 'join':
+        return navigation.navigate('JoinCalendar', { code: target.code });
+      case 'event': {
+        const event = events.getState().findEvent(target.eventId);
+        return event
+          ? openEvent(event, target.occurrenceDate)
+          : showCurrentMonth(t('app.links.missingEvent'));
+      }
+      default:
+        return showCurrentMonth(t('app.links.malformed'));
+    }
+  };
+}
+
+export function useIncomingLinks(): void {
+  const { system } = useServices();
+  const openLink = useOpenLink();
+  const handleLink = useEffectEvent((url: string) => {
+    if (isAppLink(url)) openLink(url);
+  });
+  useEffect(() => system.subscribeToLinks((url) => handleLink(url)), [system]);
+}

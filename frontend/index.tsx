@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import type { ReactNode } from 'react';
+
+import { AppRoot } from '@/app/app-root';
+import { createDeviceServices } from '@/services/device/services';
+
+const services = createDeviceServices();
+
+function App(): ReactNode {
+  return <AppRoot services={services} />;
+}
+
+registerRootComponent(App);

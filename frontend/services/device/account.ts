@@ -1,0 +1,5 @@
+import type { AccountServices } from '../account';
+
+export function createDeviceAccountServices(): AccountServices {
+  return {};
+}

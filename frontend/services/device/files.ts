@@ -1,0 +1,5 @@
+import type { FileServices } from '../files';
+
+export function createDeviceFileServices(): FileServices {
+  return {};
+}

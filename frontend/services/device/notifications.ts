@@ -1,0 +1,5 @@
+import type { NotificationService } from '../notifications';
+
+export function createDeviceNotifications(): NotificationService {
+  return {};
+}

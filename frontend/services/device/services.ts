@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import type { Services } from '../services';
+import { createDeviceAccountServices } from './account';
+import { DeviceDateTimePicker } from './date-time-picker';
+import { createDeviceFileServices } from './files';
+import { createDeviceNotifications } from './notifications';
+import { createDeviceSystem, deviceClock } from './system';
+import { createDeviceWidgets } from './widgets';
+
+export function createDeviceServices(): Services {
+  return {
+    storage: AsyncStorage,
+    clock: deviceClock,
+    system: createDeviceSystem(),
+    createId: randomUUID,
+    DateTimePicker: DeviceDateTimePicker,
+    notifications: createDeviceNotifications(),
+    account: createDeviceAccountServices(),
+    files: createDeviceFileServices(),
+    widgets: createDeviceWidgets(),
+  };
+}
