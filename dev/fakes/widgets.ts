@@ -1,0 +1,5 @@
+import type { WidgetService } from '@/services/widgets';
+
+export function createFakeWidgets(): WidgetService {
+  return {};
+}
