@@ -13,7 +13,9 @@ import { COMPACT_FONT_SCALE, FONTS } from '@/styles/tokens';
 
 export const MAX_DOT_COUNT = 3;
 const NUMBER_FONT_SCALE = 1.5;
-const ACCESSIBILITY_ACTIONS = [{ name: 'addEvent', label: t('app.addEvent') }];
+
+/** Screen readers use the double tap themselves, so a day offers this action instead. */
+export const ADD_EVENT_ACTIONS = [{ name: 'addEvent', label: t('app.addEvent') }];
 
 /** Every prop is a primitive or stable, so a cell renders again only when its own day changes. */
 interface DayCellProps {
@@ -50,7 +52,7 @@ export const DayCell = memo(function DayCell({
     <Pressable
       role="button"
       aria-label={phrases.filter(Boolean).join(', ')}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      accessibilityActions={ADD_EVENT_ACTIONS}
       onAccessibilityAction={() => onAddEvent(date)}
       onPressIn={tapHandlers.startTap}
       onPress={(event) => tapHandlers.endTap(date, event)}

@@ -20,7 +20,7 @@ export const calendar = {
     event: 'Event',
     dismiss: 'Dismiss hint',
   },
-  week: { allDay: 'all-day', more: '+{{count}}', moreLabel: '{{count}} more on {{date}}' },
+  week: { allDay: 'all-day' },
   year: {
     copticYears: '{{first}} – {{second}} of the Martyrs',
     months: 'Months',
