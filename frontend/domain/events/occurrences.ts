@@ -1,102 +1,19 @@
 import type { EventRecord } from '@nofri/contracts/event';
 
-import {
-  addDays,
-  type DateRange,
-  fromJulianDay,
-  type IsoDate,
-  listDates,
-  toJulianDay,
-} from '../dates/iso-date';
-import { convertWallTime } from '../dates/time-zone';
-import { addMinutes, countMinutesBetween, getDatePart, type WallTime } from '../dates/wall-time';
-import { memoize } from '../memoize';
-import { countSpanDays, moveSchedule } from './schedule';
-import { listOccurrenceDates } from './series-dates';
+import { addDays, type DateRange, type IsoDate, listDates } from '../dates/iso-date';
+import { getDatePart } from '../dates/wall-time';
+import { buildOccurrence, type Occurrence } from './build-occurrence';
+import { listCachedOccurrences } from './series-cache';
 
-export interface Occurrence<T extends EventRecord = EventRecord> {
-  event: T;
-  /** A wall time in the display zone, or a date when `event.allDay`. */
-  start: WallTime | IsoDate;
-  /** Inclusive when `event.allDay`. */
-  end: WallTime | IsoDate;
-  /** The start date in the event's own zone: the value that `exdates` and `cutoffDate` use. */
-  occurrenceDate: IsoDate;
-}
+export type { Occurrence };
 
 interface OccurrenceQuery extends DateRange {
   /** The display zone, which `startDate` and `endDate` also refer to. */
   timeZone: string;
 }
 
-interface SeriesCache<T extends EventRecord> {
-  timeZone: string;
-  firstJulianDay: number;
-  spanDays: number;
-  /** Keyed by the Julian Day Number of `occurrenceDate` divided by `BLOCK_DAYS`. */
-  blocks: Map<number, Occurrence<T>[]>;
-}
-
 /** UTC offsets differ by up to 26 hours, so a conversion moves a date by up to two days. */
 export const MAX_ZONE_SHIFT_DAYS = 2;
-
-const BLOCK_DAYS = 32;
-const MAX_CACHED_BLOCKS = 36;
-
-const seriesCaches = new WeakMap<EventRecord, SeriesCache<EventRecord>>();
-
-const getBlockRange = memoize((blockIndex: number): DateRange => ({
-  startDate: fromJulianDay(blockIndex * BLOCK_DAYS),
-  endDate: fromJulianDay((blockIndex + 1) * BLOCK_DAYS - 1),
-}));
-
-/** Does not check that `event` occurs on `occurrenceDate`. */
-export function buildOccurrence<T extends EventRecord>(
-  event: T,
-  occurrenceDate: IsoDate,
-  timeZone: string,
-): Occurrence<T> {
-  const nominal = moveSchedule(event, occurrenceDate);
-  if (event.allDay) return { event, start: nominal.start, end: nominal.end, occurrenceDate };
-
-  const start = convertWallTime(nominal.start, event.tz ?? timeZone, timeZone);
-  let end = convertWallTime(nominal.end, event.tz ?? timeZone, timeZone);
-  // A DST transition can move `start` up to or past `end`.
-  if (end <= start) end = addMinutes(start, countMinutesBetween(nominal.start, nominal.end));
-  return { event, start, end, occurrenceDate };
-}
-
-function getSeriesCache<T extends EventRecord>(event: T, timeZone: string): SeriesCache<T> {
-  let cache = seriesCaches.get(event) as SeriesCache<T> | undefined;
-  if (!cache || cache.timeZone !== timeZone || cache.blocks.size > MAX_CACHED_BLOCKS) {
-    const firstJulianDay = toJulianDay(getDatePart(event.start));
-    cache = { timeZone, firstJulianDay, spanDays: countSpanDays(event), blocks: new Map() };
-    seriesCaches.set(event, cache);
-  }
-  return cache;
-}
-
-/** Lists the cached blocks that hold every occurrence overlapping the two Julian Day Numbers. */
-function listSeriesBlocks<T extends EventRecord>(
-  event: T,
-  startJulianDay: number,
-  endJulianDay: number,
-  timeZone: string,
-): Occurrence<T>[][] {
-  const { firstJulianDay, spanDays, blocks } = getSeriesCache(event, timeZone);
-  const firstIndex = Math.floor(Math.max(firstJulianDay, startJulianDay - spanDays) / BLOCK_DAYS);
-  const result: Occurrence<T>[][] = [];
-  for (let index = firstIndex; index * BLOCK_DAYS <= endJulianDay; index++) {
-    let block = blocks.get(index);
-    if (!block) {
-      const dates = listOccurrenceDates(event, getBlockRange(index));
-      block = dates.map((date) => buildOccurrence(event, date, timeZone));
-      blocks.set(index, block);
-    }
-    result.push(block);
-  }
-  return result;
-}
 
 /** Orders by start, then title, then id. A date sorts before every wall time on that date. */
 export function compareOccurrences(left: Occurrence, right: Occurrence): number {
@@ -120,10 +37,11 @@ export function expandOccurrences<T extends EventRecord>(
   events: readonly T[],
   { startDate, endDate, timeZone }: OccurrenceQuery,
 ): Occurrence<T>[] {
-  const startJulianDay = toJulianDay(startDate) - MAX_ZONE_SHIFT_DAYS;
-  const endJulianDay = toJulianDay(endDate) + MAX_ZONE_SHIFT_DAYS;
-  const paddedStartDate = fromJulianDay(startJulianDay);
-  const paddedExclusiveEndDate = fromJulianDay(endJulianDay + 1);
+  const paddedRange = {
+    startDate: addDays(startDate, -MAX_ZONE_SHIFT_DAYS),
+    endDate: addDays(endDate, MAX_ZONE_SHIFT_DAYS),
+  };
+  const paddedExclusiveEndDate = addDays(paddedRange.endDate, 1);
   const exclusiveEndDate = addDays(endDate, 1);
   const occurrences: Occurrence<T>[] = [];
 
@@ -137,10 +55,8 @@ export function expandOccurrences<T extends EventRecord>(
   for (const event of events) {
     if (event.deleted || event.start >= paddedExclusiveEndDate) continue;
     if (event.rrule) {
-      for (const block of listSeriesBlocks(event, startJulianDay, endJulianDay, timeZone)) {
-        block.forEach(addIfOverlapping);
-      }
-    } else if (event.end >= paddedStartDate) {
+      listCachedOccurrences(event, paddedRange, timeZone).forEach(addIfOverlapping);
+    } else if (event.end >= paddedRange.startDate) {
       addIfOverlapping(buildOccurrence(event, getDatePart(event.start), timeZone));
     }
   }

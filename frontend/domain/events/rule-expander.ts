@@ -8,6 +8,7 @@ import {
   LAST_SUPPORTED_DATE,
 } from '../dates/iso-date';
 import { fromUtcMilliseconds, getDatePart } from '../dates/wall-time';
+import { memoize } from '../memoize';
 import { formatRuleParts, type RuleParts } from './rule-parts';
 
 /** Lists, in ascending order, the dates within `range` that a rule matches. */
@@ -15,11 +16,16 @@ export type RuleExpander = (range: DateRange) => IsoDate[];
 
 const SUPPORTED_FREQUENCY = /^(DAILY|WEEKLY|MONTHLY|YEARLY)$/;
 
-/** rrule-temporal would read any other RSCALE as Gregorian. */
-const SUPPORTED_RSCALE = /^(GREGORIAN|COPTIC|CHINESE|HEBREW|INDIAN|ISLAMIC.*)$/;
+/**
+ * The calendars that rrule-temporal computes arithmetically. Its other ones need `Intl` calendars,
+ * which Hermes does not guarantee, and it reads an unknown RSCALE as Gregorian.
+ */
+const SUPPORTED_RSCALE = /^(GREGORIAN|COPTIC|HEBREW|INDIAN|ISLAMIC-CIVIL|ISLAMIC-TBLA)$/;
 
 /** Lets a daily rule traverse every supported date. */
 const MAX_ITERATIONS = countDaysBetween(FIRST_SUPPORTED_DATE, LAST_SUPPORTED_DATE) + 2;
+
+const toIsoDate = memoize((milliseconds: number) => getDatePart(fromUtcMilliseconds(milliseconds)));
 
 /**
  * Expands on dates, at 00:00 UTC, because rrule-temporal drops an occurrence inside a DST gap of a
@@ -31,7 +37,7 @@ export function createRuleExpander(parts: RuleParts, firstDate: IsoDate): RuleEx
   if (parts.RSCALE && !SUPPORTED_RSCALE.test(parts.RSCALE)) return () => [];
   const dateParts = { ...parts, BYHOUR: undefined, BYMINUTE: undefined, BYSECOND: undefined };
   const rruleString = [
-    `DTSTART;TZID=UTC:${firstDate.replaceAll('-', '')}T000000`,
+    `DTSTART;VALUE=DATE:${firstDate.replaceAll('-', '')}`,
     `RRULE:${formatRuleParts(dateParts)}`,
   ].join('\n');
   let rule: RRuleTemporal | undefined;
@@ -39,10 +45,10 @@ export function createRuleExpander(parts: RuleParts, firstDate: IsoDate): RuleEx
   return ({ startDate, endDate }) => {
     if (endDate < startDate) return [];
     try {
-      rule ??= new RRuleTemporal({ rruleString, maxIterations: MAX_ITERATIONS });
+      rule ??= new RRuleTemporal({ rruleString, tzid: 'UTC', maxIterations: MAX_ITERATIONS });
       return rule
         .between(new Date(startDate), new Date(endDate), true)
-        .map((match) => getDatePart(fromUtcMilliseconds(match.epochMilliseconds)));
+        .map((match) => toIsoDate(match.epochMilliseconds));
     } catch {
       return [];
     }

@@ -10,13 +10,14 @@ export type ScheduleStart = Omit<Schedule, 'end'>;
 
 /** 0 when `start` and `end` share a date. */
 export function countSpanDays({ start, end }: Schedule): number {
-  return countDaysBetween(getDatePart(start), getDatePart(end));
+  const startDate = getDatePart(start);
+  return end.startsWith(startDate) ? 0 : countDaysBetween(startDate, getDatePart(end));
 }
 
 /** Moves `schedule` to `startDate`, keeping its times of day and its span in days. */
 export function moveSchedule(schedule: Schedule, startDate: IsoDate): Schedule {
   const { allDay, start, end, tz } = schedule;
-  const isSameDate = getDatePart(start) === getDatePart(end);
-  const endDate = isSameDate ? startDate : addDays(startDate, countSpanDays(schedule));
+  const spanDays = countSpanDays(schedule);
+  const endDate = spanDays === 0 ? startDate : addDays(startDate, spanDays);
   return { allDay, start: startDate + start.slice(10), end: endDate + end.slice(10), tz };
 }

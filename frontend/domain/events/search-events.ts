@@ -3,10 +3,9 @@ import type { EventRecord } from '@nofri/contracts/event';
 import { addDays, type IsoDate } from '../dates/iso-date';
 import { getDatePart } from '../dates/wall-time';
 import { buildSnippet } from '../search/highlight';
-import { listSearchTerms, normalizeSearchText } from '../search/normalize';
-import { memoizeByIdentity } from './memoize-by-identity';
+import { foldText, listSearchTerms } from '../search/normalize';
+import { buildOccurrence } from './build-occurrence';
 import {
-  buildOccurrence,
   compareOccurrences,
   getLastCoveredDate,
   MAX_ZONE_SHIFT_DAYS,
@@ -15,42 +14,25 @@ import {
 import { countSpanDays } from './schedule';
 import { findNextOccurrenceDate, findPreviousOccurrenceDate } from './series-dates';
 
-type SearchField = 'title' | 'location' | 'notes';
+const SEARCH_FIELDS = ['title', 'location', 'notes'] as const;
 
-export interface SearchHit<T extends EventRecord = EventRecord> {
-  /** The occurrence that covers today or follows it; for an ended event, its last. */
-  occurrence: Occurrence<T>;
-  isPast: boolean;
-  /** The last of title, location and notes that the match needs. */
-  matchedField: SearchField;
-}
-
-interface SearchText {
-  /** The normalized title, location and notes, separated by line feeds. */
-  text: string;
-  locationOffset: number;
-  notesOffset: number;
-}
-
-interface IndexEntry<T extends EventRecord> extends SearchText {
-  occurrence: Occurrence<T>;
-  isPast: boolean;
-}
+type SearchField = (typeof SEARCH_FIELDS)[number];
 
 interface SearchContext {
   today: IsoDate;
   timeZone: string;
 }
 
-const getSearchText = memoizeByIdentity((event: EventRecord): SearchText => {
-  const title = normalizeSearchText(event.title);
-  const location = normalizeSearchText(event.location ?? '');
-  return {
-    text: [title, location, normalizeSearchText(event.notes ?? '')].join('\n'),
-    locationOffset: title.length + 1,
-    notesOffset: title.length + location.length + 2,
-  };
-});
+/** An entry of the index. A search returns these entries, so that a keystroke allocates none. */
+export interface SearchHit<T extends EventRecord = EventRecord> extends SearchContext {
+  /** The occurrence that covers `today` or follows it; for an ended event, its last. */
+  occurrence: Occurrence<T>;
+  isPast: boolean;
+  /** The folded title, location and notes. */
+  text: string;
+}
+
+const cachedEntries = new WeakMap<EventRecord, SearchHit>();
 
 function findListedOccurrence<T extends EventRecord>(
   event: T,
@@ -71,7 +53,29 @@ function findListedOccurrence<T extends EventRecord>(
   return lastDate ? buildOccurrence(event, lastDate, timeZone) : null;
 }
 
-function compareEntries(left: IndexEntry<EventRecord>, right: IndexEntry<EventRecord>): number {
+function getIndexEntry<T extends EventRecord>(
+  event: T,
+  context: SearchContext,
+): SearchHit<T> | null {
+  const { today, timeZone } = context;
+  const cached = cachedEntries.get(event) as SearchHit<T> | undefined;
+  if (cached?.today === today && cached.timeZone === timeZone) return cached;
+
+  const occurrence = event.deleted ? null : findListedOccurrence(event, context);
+  if (!occurrence) return null;
+  const text = SEARCH_FIELDS.map((field) => foldText(event[field] ?? '')).join('\n');
+  const entry = {
+    today,
+    timeZone,
+    occurrence,
+    isPast: getLastCoveredDate(occurrence) < today,
+    text,
+  };
+  cachedEntries.set(event, entry);
+  return entry;
+}
+
+function compareEntries(left: SearchHit, right: SearchHit): number {
   if (left.isPast !== right.isPast) return left.isPast ? 1 : -1;
   return compareOccurrences(left.occurrence, right.occurrence) * (left.isPast ? -1 : 1);
 }
@@ -80,16 +84,11 @@ function compareEntries(left: IndexEntry<EventRecord>, right: IndexEntry<EventRe
 export function buildSearchIndex<T extends EventRecord>(
   events: readonly T[],
   context: SearchContext,
-): IndexEntry<T>[] {
-  const index: IndexEntry<T>[] = [];
-  for (const event of events) {
-    const occurrence = event.deleted ? null : findListedOccurrence(event, context);
-    if (!occurrence) continue;
-    const { text, locationOffset, notesOffset } = getSearchText(event);
-    const isPast = getLastCoveredDate(occurrence) < context.today;
-    index.push({ text, locationOffset, notesOffset, occurrence, isPast });
-  }
-  return index.sort(compareEntries);
+): SearchHit<T>[] {
+  return events
+    .map((event) => getIndexEntry(event, context))
+    .filter((entry) => entry !== null)
+    .sort(compareEntries);
 }
 
 /**
@@ -97,35 +96,32 @@ export function buildSearchIndex<T extends EventRecord>(
  * Upcoming hits come first, soonest first; past hits follow, most recent first.
  */
 export function searchEvents<T extends EventRecord>(
-  index: readonly IndexEntry<T>[],
+  index: SearchHit<T>[],
   query: string,
 ): SearchHit<T>[] {
   // The longest term usually rejects the most entries.
   const terms = listSearchTerms(query).sort((left, right) => right.length - left.length);
-  const hits: SearchHit<T>[] = [];
-  if (terms.length === 0) return hits;
+  if (terms.length === 0) return [];
+  return terms.reduce((hits, term) => hits.filter((hit) => hit.text.includes(term)), index);
+}
 
-  index.forEach((entry) => {
-    let offset = entry.text.indexOf(terms[0]);
-    for (let termIndex = 1; offset >= 0 && termIndex < terms.length; termIndex++) {
-      const termOffset = entry.text.indexOf(terms[termIndex]);
-      if (termOffset < 0 || termOffset > offset) offset = termOffset;
-    }
-    if (offset < 0) return;
-    let matchedField: SearchField = offset < entry.notesOffset ? 'location' : 'notes';
-    if (offset < entry.locationOffset) matchedField = 'title';
-    hits.push({ occurrence: entry.occurrence, isPast: entry.isPast, matchedField });
-  });
-  return hits;
+function listUnmatchedTerms(terms: string[], text: string | null): string[] {
+  const foldedText = foldText(text ?? '');
+  return terms.filter((term) => !foldedText.includes(term));
+}
+
+/** The last of title, location and notes that `hit` needs to match `query`. */
+export function getMatchedField({ occurrence: { event } }: SearchHit, query: string): SearchField {
+  const terms = listUnmatchedTerms(listSearchTerms(query), event.title);
+  if (terms.length === 0) return 'title';
+  return listUnmatchedTerms(terms, event.location).length === 0 ? 'location' : 'notes';
 }
 
 /** The line that explains a match outside the title; otherwise null. Call it per visible row. */
-export function getSearchExcerpt(
-  { occurrence, matchedField }: SearchHit,
-  query: string,
-): string | null {
-  if (matchedField === 'title') return null;
-  const title = normalizeSearchText(occurrence.event.title);
-  const remainingTerms = listSearchTerms(query).filter((term) => !title.includes(term));
-  return buildSnippet(occurrence.event[matchedField] ?? '', remainingTerms.join(' '));
+export function getSearchExcerpt(hit: SearchHit, query: string): string | null {
+  const { event } = hit.occurrence;
+  const field = getMatchedField(hit, query);
+  if (field === 'title') return null;
+  const terms = listUnmatchedTerms(listSearchTerms(query), event.title);
+  return buildSnippet(event[field] ?? '', terms.join(' '));
 }
