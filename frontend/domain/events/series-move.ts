@@ -25,6 +25,19 @@ function isPatternShifted(initial: EventContent, edited: EventContent): boolean 
   return before.frequency !== 'weekly' || shiftedWeekdays.sort().join() === after.weekdays.join();
 }
 
+/** Ignores the interval, which a moved date satisfies whenever the original one did. */
+function findNearestMatch({ rrule, start }: EventContent, date: IsoDate): IsoDate | null {
+  if (!rrule) return null;
+  const pattern = { ...getRulePattern(rrule, getDatePart(start)), INTERVAL: '1' };
+  const range = {
+    startDate: addDays(date, -MAX_DRIFT_DAYS),
+    endDate: addDays(date, MAX_DRIFT_DAYS),
+  };
+  const matches = createRuleExpander(pattern, range.startDate)(range);
+  const getDistance = (match: IsoDate): number => Math.abs(countDaysBetween(date, match));
+  return matches.sort((left, right) => getDistance(left) - getDistance(right)).at(0) ?? null;
+}
+
 /**
  * For an edit that moves one occurrence from `initial` to `edited`, returns a function that gives the
  * new date of any other occurrence. That function returns null when the pattern does not follow the
@@ -34,16 +47,11 @@ export function createDateMapper(
   initial: EventContent,
   edited: EventContent,
 ): (date: IsoDate) => IsoDate | null {
-  if (!edited.rrule || !isPatternShifted(initial, edited)) return () => null;
-  const shiftDays = countShiftDays(initial, edited);
-  const pattern = { ...getRulePattern(edited.rrule, getDatePart(edited.start)), INTERVAL: '1' };
-
+  if (!isPatternShifted(initial, edited)) return () => null;
   return (date) => {
-    const shiftedDate = addDays(date, shiftDays);
-    const startDate = addDays(shiftedDate, -MAX_DRIFT_DAYS);
-    const endDate = addDays(shiftedDate, MAX_DRIFT_DAYS);
-    const getDistance = (match: IsoDate): number => Math.abs(countDaysBetween(shiftedDate, match));
-    const matches = createRuleExpander(pattern, startDate)({ startDate, endDate });
-    return matches.sort((left, right) => getDistance(left) - getDistance(right)).at(0) ?? null;
+    const shiftedDate = addDays(date, countShiftDays(initial, edited));
+    // A first date that the rule does not match has no counterpart in the new pattern.
+    const isMatch = findNearestMatch(initial, date) === date;
+    return isMatch ? findNearestMatch(edited, shiftedDate) : shiftedDate;
   };
 }
