@@ -76,7 +76,7 @@ export type CallableResponse<Name extends CallableName> = Name extends keyof Res
   ? Responses[Name]
   : void;
 
-/** `notOwner` also covers a calendar that does not exist. */
+/** `notOwner` also covers a calendar that does not exist, unless the caller deletes or leaves it. */
 interface FailureReasons {
   /** `calendarIdTaken`: the id is another user's, or that of a deleted calendar. */
   registerCalendar: 'calendarIdTaken' | 'displayNameRequired' | 'accountDeleted';
