@@ -11,3 +11,13 @@ export const EMULATOR_PORTS = {
   /** maildev's web page and REST API. */
   inbox: 1080,
 } as const;
+
+export const INBOX_URL = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.inbox}`;
+
+/** Points firebase-admin at the emulators and keeps it from probing for a metadata server. */
+export const ADMIN_SDK_ENVIRONMENT = {
+  GCLOUD_PROJECT: EMULATOR_PROJECT_ID,
+  FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${EMULATOR_PORTS.auth}`,
+  FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${EMULATOR_PORTS.firestore}`,
+  METADATA_SERVER_DETECTION: 'none',
+};
