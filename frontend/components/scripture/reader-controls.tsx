@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { IconButton } from '@/components/ui/icon-button';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { settingsSchema } from '@/domain/settings/settings';
+import { useSetting } from '@/hooks/use-setting';
+import { t } from '@/locales/i18n';
+import { COMPACT_FONT_SCALE } from '@/styles/tokens';
+
+const MIN_FONT_SIZE = 14;
+const MAX_FONT_SIZE = 32;
+const FONT_SIZE_STEP = 2;
+
+export function TranslationControl(): ReactNode {
+  const [translation, setTranslation] = useSetting('translation');
+  return (
+    <SegmentedControl
+      label={t('readings.reader.translation')}
+      options={settingsSchema.shape.translation.options.map((value) => ({
+        value,
+        label: t(`readings.reader.translationName.${value}`),
+      }))}
+      value={translation}
+      onChange={setTranslation}
+    />
+  );
+}
+
+export function TextSizeControl(): ReactNode {
+  const [fontSize, setFontSize] = useSetting('readerFontSize');
+  return (
+    <View style={styles.row}>
+      <AppText variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.label}>
+        {t('readings.reader.textSize')}
+      </AppText>
+      <IconButton
+        icon="remove"
+        label={t('readings.reader.smallerText')}
+        disabled={fontSize <= MIN_FONT_SIZE}
+        onPress={() => setFontSize(fontSize - FONT_SIZE_STEP)}
+      />
+      <AppText variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.value}>
+        {fontSize}
+      </AppText>
+      <IconButton
+        icon="add"
+        label={t('readings.reader.largerText')}
+        disabled={fontSize >= MAX_FONT_SIZE}
+        onPress={() => setFontSize(fontSize + FONT_SIZE_STEP)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  label: { flex: 1 },
+  value: { minWidth: 32, textAlign: 'center' },
+});
