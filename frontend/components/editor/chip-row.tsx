@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/icon';
+
+interface ChipRowProps {
+  icon: IconName;
+  children: ReactNode;
+}
+
+/** A row of a `Card` whose chips wrap beside an icon. */
+export function ChipRow({ icon, children }: ChipRowProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      <Icon name={icon} style={styles.icon} />
+      <View style={styles.chips}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 12, paddingHorizontal: 14, paddingVertical: 3 },
+  icon: { marginTop: 11 },
+  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+});

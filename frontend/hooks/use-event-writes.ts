@@ -1,0 +1,71 @@
+import type { EventContent } from '@nofri/contracts/event';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { useServices, useStores } from '@/context/runtime';
+import type { EditTarget } from '@/domain/editor/event-draft';
+import type { EditScope } from '@/domain/events/edit-scopes';
+import type { EditContext } from '@/domain/events/event-changes';
+import { createEvent, deleteEvent, saveEvent } from '@/domain/events/event-edits';
+import { t } from '@/locales/i18n';
+
+import { useOverlay } from './use-overlay';
+
+/** Each function rejects when its write fails. */
+interface EventWrites {
+  /** Adds an event when there is no `target`. */
+  writeContent: (content: EventContent, scope: EditScope, target?: EditTarget) => Promise<void>;
+  /** Offers Undo once the deletion is stored. */
+  writeDeletion: (scope: EditScope, target: EditTarget) => Promise<void>;
+}
+
+/** The store writes of one open editor. */
+export function useEventWrites(): EventWrites {
+  const { clock, createId } = useServices();
+  const { applyChanges, applyUndoableChanges, findEvent } = useStores().events.getState();
+  const { showToast, showSaveError } = useOverlay();
+  // Every attempt uses the same id, so a retry overwrites the record of a partly failed write.
+  const [newId] = useState(createId);
+  const isNewRecordCommitted = useRef(false);
+
+  const removeUncommittedRecord = useEffectEvent(() => {
+    if (isNewRecordCommitted.current || !findEvent(newId)) return;
+    applyChanges({ upserts: [], removedIds: [newId] }).catch(showSaveError);
+  });
+  useEffect(() => () => removeUncommittedRecord(), []);
+
+  function getEditContext(): EditContext {
+    return { now: new Date(clock.getNow()).toISOString(), newId };
+  }
+
+  function undoDeletion(undo: () => Promise<void>, commit: () => void): void {
+    undo().catch(() =>
+      showToast({
+        message: t('events.failure.undo'),
+        action: { label: t('common.retry'), onPress: () => undoDeletion(undo, commit) },
+        onExpire: commit,
+      }),
+    );
+  }
+
+  return {
+    async writeContent(content, scope, target) {
+      const changes = target
+        ? saveEvent(target.baseEvent, target.occurrenceDate, content, scope, getEditContext())
+        : createEvent(content, getEditContext());
+      await applyChanges(changes);
+      isNewRecordCommitted.current = changes.upserts.some(({ id }) => id === newId);
+    },
+    async writeDeletion(scope, { baseEvent, occurrenceDate }) {
+      const event = findEvent(baseEvent.id);
+      if (!event) return;
+      const changes = deleteEvent(event, occurrenceDate, scope, getEditContext());
+      const { undo, commit } = await applyUndoableChanges(changes);
+      const isSingle = !event.rrule || scope === 'this';
+      showToast({
+        message: t(isSingle ? 'events.toast.deleted' : 'events.toast.deletedSeveral'),
+        action: { label: t('common.undo'), onPress: () => undoDeletion(undo, commit) },
+        onExpire: commit,
+      });
+    },
+  };
+}
