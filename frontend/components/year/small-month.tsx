@@ -73,7 +73,7 @@ const useStyles = createStylesHook((palette) => ({
     flex: 1,
     fontFamily: FONTS.regular,
     fontSize: 11,
-    lineHeight: 17,
+    lineHeight: 19,
     letterSpacing: -0.7,
     textAlign: 'center',
     color: palette.textSecondary,
