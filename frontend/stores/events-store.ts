@@ -2,6 +2,7 @@ import type { EventRecord } from '@nofri/contracts/event';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { EventChanges } from '@/domain/events/event-changes';
+import { rebaseEdit } from '@/domain/sync/event-fields';
 
 import type { DatabaseStore } from './storage/database-store';
 import type { CollectionFormat } from './storage/shard';
@@ -12,12 +13,19 @@ interface UndoHandle {
   commit: () => void;
 }
 
+interface EditOptions {
+  /** The record as it was when the editor opened. Only fields changed since then are applied. */
+  baseEvent?: EventRecord;
+  /** True for an event newly added in the editor: the calendar's other members are notified. */
+  shouldNotify?: boolean;
+}
+
 interface EventsState {
   /** Every event that the user can see, those of hidden calendars included. */
   events: readonly EventRecord[];
   findEvent: (eventId: string) => EventRecord | undefined;
   /** Resolves once the changes are stored, and rejects if they are not. */
-  applyChanges: (changes: EventChanges) => Promise<void>;
+  applyChanges: (changes: EventChanges, options?: EditOptions) => Promise<void>;
   applyUndoableChanges: (changes: EventChanges) => Promise<UndoHandle>;
 }
 
@@ -52,7 +60,15 @@ export async function loadEventsStore(database: DatabaseStore): Promise<EventsSt
   const store = createStore<EventsState>(() => ({
     events: collection.listRecords(),
     findEvent: collection.findRecord,
-    applyChanges: (changes) => collection.write(() => changes),
+    applyChanges: ({ upserts, removedIds }, { baseEvent } = {}) =>
+      collection.write(() => ({
+        upserts: upserts.map((event) =>
+          event.id === baseEvent?.id
+            ? rebaseEdit(collection.findRecord(event.id) ?? baseEvent, baseEvent, event)
+            : event,
+        ),
+        removedIds,
+      })),
     async applyUndoableChanges(changes) {
       const changedIds = [...changes.upserts.map(({ id }) => id), ...changes.removedIds];
       const inverseChanges = {
