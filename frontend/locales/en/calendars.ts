@@ -1,1 +1,33 @@
-export const calendars = {} as const;
+export const calendars = {
+  title: 'Calendars',
+  own: 'My calendars',
+  show: 'Show {{name}}',
+  import: 'Import a calendar file',
+  kind: { local: 'On this phone only', synced: 'Synced', shared: 'Shared calendar' },
+  form: { new: 'New calendar', edit: 'Edit calendar', name: 'Calendar name' },
+  nameRequired: 'Enter a name.',
+  color: 'Colour',
+  colors: {
+    red: 'Red',
+    ochre: 'Ochre',
+    green: 'Green',
+    teal: 'Teal',
+    blue: 'Blue',
+    violet: 'Violet',
+    rose: 'Rose',
+    grey: 'Grey',
+  },
+  missing: {
+    title: 'This calendar is gone',
+    message: 'It was deleted, or you are no longer one of its members.',
+  },
+  delete: {
+    action: 'Delete calendar',
+    title: 'Delete “{{name}}”?',
+    events_zero: 'It has no events.',
+    events_one: 'Its {{count}} event will be deleted too. This can’t be undone.',
+    events_other: 'Its {{count, number}} events will be deleted too. This can’t be undone.',
+    last: 'An empty calendar called “Personal” will take its place.',
+    done: '“{{name}}” deleted',
+  },
+} as const;

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ColorDot } from '@/components/ui/color-dot';
+import { Icon } from '@/components/ui/icon';
+import { Touchable } from '@/components/ui/touchable';
+import { CALENDAR_COLORS } from '@/domain/calendars/colors';
+import { useCardWidth } from '@/hooks/use-card-width';
+import { t } from '@/locales/i18n';
+import { TOUCH_TARGET } from '@/styles/tokens';
+
+const COLOR_NAMES = Object.keys(CALENDAR_COLORS) as (keyof typeof CALENDAR_COLORS)[];
+
+interface ColorPickerProps {
+  value: string;
+  onChange: (color: string) => void;
+  disabled?: boolean;
+}
+
+export function ColorPicker({ value, onChange, disabled }: ColorPickerProps): ReactNode {
+  const rowCount = useCardWidth() >= COLOR_NAMES.length * TOUCH_TARGET ? 1 : 2;
+  const width = `${(100 * rowCount) / COLOR_NAMES.length}%` as const;
+  return (
+    <View role="radiogroup" aria-label={t('calendars.color')} style={styles.group}>
+      {COLOR_NAMES.map((name) => {
+        const color = CALENDAR_COLORS[name];
+        return (
+          <Touchable
+            key={name}
+            role="radio"
+            aria-label={t(`calendars.colors.${name}`)}
+            aria-checked={color === value}
+            disabled={disabled}
+            onPress={() => onChange(color)}
+            style={[styles.target, { width }]}
+          >
+            <ColorDot color={color} size={32} />
+            {color === value && <Icon name="checkmark" color="onLink" style={styles.checkmark} />}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 6 },
+  target: { height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+  checkmark: { position: 'absolute' },
+});
