@@ -25,7 +25,7 @@ async function startOptionalBackend(): Promise<(() => Promise<void>) | null> {
 async function startDevelopment(): Promise<void> {
   const backendStart = startOptionalBackend();
   process.exitCode = await runCommand('expo', ['start', 'dev', ...process.argv.slice(2)], {
-    // Expo's start-up check of dependency versions fails without Internet access.
+    // Skips the requests to Expo's API, which fail without Internet access.
     EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1',
   });
   console.log('Shutting down…');

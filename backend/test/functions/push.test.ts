@@ -55,7 +55,7 @@ describe('the deployed trigger', () => {
     const { calendarId, owner, creator } = await createCalendarWithTokens();
 
     await Promise.all(Array.from({ length: 500 }, () => addEvent(calendarId, creator)));
-    // The emulator delivers triggers in order, so this event's push follows any of the upload's.
+    // This event's trigger is queued behind those of the upload.
     const lastEvent = await addEvent(calendarId, creator, { shouldNotify: true });
 
     expect((await waitForPushes(owner)).map(({ data }) => data.eventId)).toEqual([lastEvent.id]);
@@ -98,6 +98,11 @@ describe('the trigger’s handler', () => {
     await owner.call('removeMember', { calendarId, uid: member.uid });
     await notifyEventAdded(event, pushService);
     expect(listNotifiedTokens()).toEqual([owner.uid]);
+  });
+
+  test('sends none for an uploaded event', async () => {
+    await notifyEventAdded({ ...event, shouldNotify: false }, pushService);
+    expect(listNotifiedTokens()).toEqual([]);
   });
 
   test('sends none for a tombstone', async () => {
