@@ -1,20 +1,23 @@
-import type { Services } from '@/services/services';
-import type { Unsubscribe } from '@/services/system';
+import type { CoreServices, Services } from '@/services/services';
 
 import type { CoreStores } from '../core-stores';
+import { loadPracticesStore, type PracticesStore } from './practices-store';
+import { loadRemindersStore, type RemindersStore } from './reminders-store';
 
-export type PlannerStores = object;
+export { startReminderScheduler } from './reminder-scheduler';
 
-export async function loadPlannerStores(
-  _services: Services,
-  _core: CoreStores,
-): Promise<PlannerStores> {
-  return {};
+export interface PlannerStores {
+  practices: PracticesStore;
+  reminders: RemindersStore;
 }
 
-export function startReminderScheduler(
-  _services: Services,
-  _stores: CoreStores & PlannerStores,
-): Unsubscribe {
-  return () => undefined;
+export async function loadPlannerStores(
+  services: CoreServices & Pick<Services, 'notifications'>,
+  core: CoreStores,
+): Promise<PlannerStores> {
+  const [practices, reminders] = await Promise.all([
+    loadPracticesStore(services, core),
+    loadRemindersStore(services.notifications, core.database),
+  ]);
+  return { practices, reminders };
 }
