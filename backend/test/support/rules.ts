@@ -4,7 +4,7 @@ import path from 'node:path';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, setLogLevel, writeBatch } from 'firebase/firestore';
 
-export const ROLES = ['signedOut', 'stranger', 'formerMember', 'member', 'creator', 'owner'];
+const ROLES = ['signedOut', 'stranger', 'formerMember', 'member', 'creator', 'owner'];
 export const MEMBER_ROLES = ['owner', 'creator', 'member'];
 
 export const CALENDAR_PATH = 'calendars/family';
