@@ -1,8 +1,10 @@
 import { type ReactNode, useEffect } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { createStylesHook } from '@/context/theme';
 import { t } from '@/locales/i18n';
@@ -13,10 +15,18 @@ import { AppText } from './app-text';
 import { IconButton } from './icon-button';
 
 const ENTRANCE_DISTANCE = 160;
+const SLIDE_ANIMATION = { duration: 180 };
+/** A drag closes the sheet beyond this many points, or this many points per second. */
+const DISMISS_DISTANCE = 100;
+const DISMISS_VELOCITY = 800;
 
 interface SheetProps {
   title: string;
+  /** A line above the title. */
+  overline?: string;
   subtitle?: string;
+  /** Controls before the Close button. */
+  actions?: ReactNode;
   onClose: () => void;
   children: ReactNode;
   /** False when `children` are a list that scrolls by itself; the sheet then takes the full height. */
@@ -29,7 +39,9 @@ interface SheetProps {
  */
 export function Sheet({
   title,
+  overline,
   subtitle,
+  actions,
   onClose,
   children,
   isScrollable = true,
@@ -37,8 +49,18 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(ENTRANCE_DISTANCE);
-  const entranceStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  useEffect(() => offset.set(withTiming(0, { duration: 180 })), [offset]);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  useEffect(() => offset.set(withTiming(0, SLIDE_ANIMATION)), [offset]);
+
+  const dragGesture = Gesture.Pan()
+    .activeOffsetY(10)
+    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY, velocityY }, isCompleted) => {
+      offset.set(withTiming(0, SLIDE_ANIMATION));
+      if (isCompleted && (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY)) {
+        scheduleOnRN(onClose);
+      }
+    });
 
   return (
     <Modal
@@ -48,44 +70,62 @@ export function Sheet({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.backdrop, { paddingTop: insets.top + 24 }]}
-      >
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <Animated.View
-          onAccessibilityEscape={onClose}
-          style={[styles.sheet, !isScrollable && styles.fill, entranceStyle]}
+      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.backdrop, { paddingTop: insets.top + 24 }]}
         >
-          <View style={styles.header}>
-            <View style={styles.fill}>
-              <AppText role="heading" variant="heading" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-                {title}
-              </AppText>
-              {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
-            </View>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-          </View>
-          {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[
-                styles.content,
-                { paddingBottom: insets.bottom + SCREEN_MARGIN },
-              ]}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-        </Animated.View>
-      </KeyboardAvoidingView>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <Animated.View
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, !isScrollable && styles.fill, offsetStyle]}
+          >
+            <GestureDetector gesture={dragGesture}>
+              <View collapsable={false}>
+                <View style={styles.grabber} />
+                <View style={styles.header}>
+                  <View style={styles.fill}>
+                    {overline ? (
+                      <AppText variant="secondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                        {overline}
+                      </AppText>
+                    ) : null}
+                    <AppText
+                      role="heading"
+                      variant="heading"
+                      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                    >
+                      {title}
+                    </AppText>
+                    {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+                  </View>
+                  {actions}
+                  <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+                </View>
+              </View>
+            </GestureDetector>
+            {isScrollable ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[
+                  styles.content,
+                  { paddingBottom: insets.bottom + SCREEN_MARGIN },
+                ]}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
@@ -103,11 +143,19 @@ const useStyles = createStylesHook((palette) => ({
     backgroundColor: palette.surface,
   },
   fill: { flex: 1 },
+  grabber: {
+    width: 36,
+    height: 5,
+    alignSelf: 'center',
+    marginVertical: 8,
+    borderRadius: 3,
+    backgroundColor: applyOpacity(palette.textSecondary, 0.3),
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
-    padding: SCREEN_MARGIN,
+    gap: 8,
+    paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: 10,
   },
   content: { gap: 10, paddingHorizontal: SCREEN_MARGIN },
