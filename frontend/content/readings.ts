@@ -1,8 +1,10 @@
 import type { IsoDate } from '../domain/dates/iso-date';
 import { selectReadingKey } from '../domain/readings/reading-key';
 import {
+  listReadings,
   type Reading,
   type ReadingSet,
+  type Reflection,
   selectGospelOfDay,
   type Service,
 } from '../domain/readings/reading-set';
@@ -27,5 +29,10 @@ export function getReadings(date: IsoDate): ReadingSet {
 }
 
 export function getGospelOfDay(date: IsoDate): Reading {
-  return selectGospelOfDay(getReadings(date).services);
+  return selectGospelOfDay(listReadings(getReadings(date).services));
+}
+
+export function getReflection(date: IsoDate): Reflection {
+  const reflectionsBySetKey: Record<string, Reflection> = require('./reflections.json');
+  return reflectionsBySetKey[getOccasion(date).setKey];
 }

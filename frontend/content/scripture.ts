@@ -5,10 +5,12 @@ import {
   selectVerses,
   type Verse,
 } from '../domain/scripture/passage';
+import { formatQuotation } from '../domain/scripture/quotation';
 import {
   type BookId,
   mapVersification,
   type Reference,
+  serializeReferences,
   type Translation,
 } from '../domain/scripture/references';
 
@@ -37,4 +39,16 @@ export function loadPassage(
       loadVerses(reference, translation),
     ),
   );
+}
+
+/** The text of `reference` in quotation marks, punctuated to stand alone. */
+export function loadQuotation(reference: Reference, translation: Translation): string {
+  const verses = loadPassage([reference], translation).flatMap((paragraph) => paragraph.verses);
+  return formatQuotation(verses.map(({ text }) => text).join(' '));
+}
+
+/** The model-written summary of a reading from a book that is not bundled. */
+export function findSummary(references: readonly Reference[]): string | undefined {
+  const summaries: Partial<Record<string, string>> = require('./scripture/summaries.json');
+  return summaries[serializeReferences(references)];
 }

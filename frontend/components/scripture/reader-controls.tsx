@@ -1,19 +1,20 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { createStylesHook } from '@/context/theme';
 import { settingsSchema } from '@/domain/settings/settings';
 import { useSetting } from '@/hooks/use-setting';
 import { t } from '@/locales/i18n';
-import { COMPACT_FONT_SCALE } from '@/styles/tokens';
+import { COMPACT_FONT_SCALE, SCREEN_MARGIN } from '@/styles/tokens';
 
 const MIN_FONT_SIZE = 14;
 const MAX_FONT_SIZE = 32;
 const FONT_SIZE_STEP = 2;
 
-export function TranslationControl(): ReactNode {
+function TranslationControl(): ReactNode {
   const [translation, setTranslation] = useSetting('translation');
   return (
     <SegmentedControl
@@ -28,7 +29,8 @@ export function TranslationControl(): ReactNode {
   );
 }
 
-export function TextSizeControl(): ReactNode {
+function TextSizeControl(): ReactNode {
+  const styles = useStyles();
   const [fontSize, setFontSize] = useSetting('readerFontSize');
   return (
     <View style={styles.row}>
@@ -54,8 +56,26 @@ export function TextSizeControl(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+/** Shown inline, so that the text beneath it previews each change. */
+export function ReaderControls({ hasTranslation }: { hasTranslation?: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.controls}>
+      {hasTranslation && <TranslationControl />}
+      <TextSizeControl />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  controls: {
+    gap: 4,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: 8,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.border,
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   label: { flex: 1 },
   value: { minWidth: 32, textAlign: 'center' },
-});
+}));

@@ -1,13 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
 import { StackHeader } from '@/components/ui/headers';
 import { IconButton } from '@/components/ui/icon-button';
-import { createStylesHook } from '@/context/theme';
 import { t } from '@/locales/i18n';
-import { SCREEN_MARGIN } from '@/styles/tokens';
 
-import { TextSizeControl, TranslationControl } from './reader-controls';
+import { ReaderControls } from './reader-controls';
 
 interface ReaderHeaderProps {
   title: string;
@@ -18,7 +15,6 @@ interface ReaderHeaderProps {
 
 /** The header of a reading screen. Its "Aa" button shows the text controls beneath it. */
 export function ReaderHeader({ title, subtitle, hasTranslation }: ReaderHeaderProps): ReactNode {
-  const styles = useStyles();
   const [areControlsVisible, setAreControlsVisible] = useState(false);
   return (
     <>
@@ -33,22 +29,7 @@ export function ReaderHeader({ title, subtitle, hasTranslation }: ReaderHeaderPr
           />
         }
       />
-      {areControlsVisible && (
-        <View style={styles.controls}>
-          {hasTranslation && <TranslationControl />}
-          <TextSizeControl />
-        </View>
-      )}
+      {areControlsVisible && <ReaderControls hasTranslation={hasTranslation} />}
     </>
   );
 }
-
-const useStyles = createStylesHook((palette) => ({
-  controls: {
-    gap: 4,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingBottom: 8,
-    borderBottomWidth: 1,
-    borderBottomColor: palette.border,
-  },
-}));

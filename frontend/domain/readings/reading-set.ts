@@ -13,8 +13,7 @@ export interface Reading {
 
 type PaschaHour = 1 | 3 | 6 | 9 | 11;
 
-/** `vespers` and `eve-N` are prayed on the evening before their date. */
-export type ServiceId =
+type ServiceId =
   | 'vespers'
   | 'matins'
   | 'liturgy'
@@ -37,10 +36,44 @@ export interface ReadingSet {
   services: Service[];
 }
 
-/** The Liturgy's last Gospel or, on a day without a Liturgy, the day's last. */
-export function selectGospelOfDay(services: readonly Service[]): Reading {
-  const liturgy = services.find(({ service }) => service === 'liturgy');
-  const readings = liturgy?.readings ?? services.flatMap((service) => service.readings);
-  const gospels = readings.filter(({ type }) => type === 'gospel');
-  return gospels[gospels.length - 1];
+export interface ServiceReading extends Reading {
+  service: ServiceId;
+}
+
+export interface Reflection {
+  /** One verse of the Gospel of the day. */
+  verse: Reference;
+  text: string;
+}
+
+/** True for a service that is prayed on the evening before its date. */
+export function isEveService({ service }: Service): boolean {
+  return service === 'vespers' || service.startsWith('eve-');
+}
+
+export function listReadings(services: readonly Service[]): ServiceReading[] {
+  return services.flatMap(({ service, readings }) =>
+    readings.map((reading) => ({ ...reading, service })),
+  );
+}
+
+function findLastGospel(
+  readings: readonly ServiceReading[],
+  serviceId: ServiceId,
+): ServiceReading | undefined {
+  return readings.findLast(({ service, type }) => service === serviceId && type === 'gospel');
+}
+
+/** The Liturgy's last Gospel or, on a day without a Liturgy, the Gospel that ends the last hour. */
+export function selectGospelOfDay(readings: readonly ServiceReading[]): ServiceReading {
+  return findLastGospel(readings, 'liturgy') ?? readings[readings.length - 1];
+}
+
+/** The Gospels of Vespers and Matins, where the day has them, and the Gospel of the day. */
+export function selectPrincipalGospels(readings: readonly ServiceReading[]): ServiceReading[] {
+  return [
+    findLastGospel(readings, 'vespers'),
+    findLastGospel(readings, 'matins'),
+    selectGospelOfDay(readings),
+  ].filter((reading) => reading !== undefined);
 }

@@ -61,15 +61,191 @@ const books = {
   REV: 'Revelation',
 } as const;
 
+const about = {
+  title: 'About and sources',
+  appName: 'Nofri',
+  tagline: 'Coptic Church Calendar',
+  version: 'Version {{version}}',
+  meaning: 'The name comes from the Coptic greeting “nofri shai”: happy feast.',
+  review: {
+    title: 'No clergy has reviewed this content',
+    message:
+      'Practice differs between dioceses. Where your church or your father of confession says otherwise, follow them.',
+  },
+  sections: {
+    texts: 'Texts',
+    sources: 'Calendar and lectionary',
+    design: 'Type and icons',
+    privacy: 'Privacy',
+  },
+  notes: {
+    modelWritten: {
+      title: 'Model-written texts',
+      text: 'The Synaxarium entries, the reflections and the summaries of readings were written by an AI language model. None of them is Scripture or a text read in church. The saints’ short names and the choice of each day’s saint are model-labelled.',
+    },
+    scripture: {
+      title: 'Scripture',
+      text: 'The King James Version (1769) and the World English Bible, both public-domain texts.',
+    },
+    summaries: {
+      title: 'Editions read for the summaries',
+      text: 'The World English Bible with Deuterocanon, and the Douay-Rheims Bible for Daniel 3, 13 and 14.',
+    },
+    lightAndLogos: {
+      title: 'Light and Logos, by George Andraws',
+      text: 'Coptic lectionary data from Light and Logos (andraws.net), licensed under CC BY 4.0 (https://creativecommons.org/licenses/by/4.0/). Used for the readings, the list of commemorations and the Agpeya. Changed: references normalised and corrected; short names, kinds and verse ranges added; five titles and one psalm reference corrected.',
+    },
+    katamerosApi: {
+      title: 'Katameros API',
+      text: 'Readings, the English and Arabic titles of the commemorations, and the narratives that the Synaxarium entries retell. MIT licence, github.com/pierresaid/katameros-api.',
+    },
+    southernDiocese: {
+      title: 'Diocese of the Southern United States',
+      text: 'Coptic Reader, the published dates of fasts and feasts, and guidance on fasting and rites.',
+    },
+    ottawa: {
+      title: 'The printed Katameros',
+      text: 'The volumes for the Days, Sundays, Lent, Holy Pascha and Pentecost, from the Ottawa churches of St Mary and of St George and St Antony, hosted by the Diocese of the Midlands.',
+    },
+    copticChurchNet: {
+      title: 'CopticChurch.net and St Mina’s Church, Dubai',
+      text: 'Published dates from both, and daily readings from CopticChurch.net.',
+    },
+    agpeya: {
+      title: 'St Bishoy Coptic Orthodox Church',
+      text: 'Its Book of Agpeya (saintbishoy.ca), for the psalms and Gospels of the hours.',
+    },
+    crossChecks: {
+      title: 'Cross-checks',
+      text: 'coptic.io (MIT licence), coptic-calendar (Unlicense), CopticPWA, Coptic-Vine, katameros.bible, coptsofamerica.net and the Open Word Bible. For the rites: copticheritage.org, coptic-wiki.org and mvwcopts.ca.',
+    },
+    fonts: {
+      title: 'Figtree, Literata and Noto Sans Coptic',
+      text: 'Fonts by their project authors, under the SIL Open Font License 1.1.',
+    },
+    icons: { title: 'Ionicons', text: 'Icons by Ionic, under the MIT licence.' },
+    privacy: {
+      title: 'No ads. No tracking.',
+      text: 'Nofri sells no data, and uploads nothing unless you sign in. It then stores your account and the calendars that you sync or share with Google’s Firebase, until you delete them. Your practices are never uploaded.',
+    },
+  },
+} as const;
+
 export const readings = {
-  books,
+  title: 'Readings',
+  gospelOfDay: 'Gospel of the day: {{reference}}',
+  dailyOccasion: 'Readings of {{name}}',
+  share: 'Share the readings',
+  shareFailed: 'That couldn’t be shared. Try again.',
+  previousDay: 'Previous day, {{name}}',
+  nextDay: 'Next day, {{name}}',
+  services: {
+    vespers: 'Vespers',
+    matins: 'Matins',
+    liturgy: 'Liturgy',
+    evening: 'Evening Prayer',
+    'eve-1': 'First Hour of the Eve',
+    'eve-3': 'Third Hour of the Eve',
+    'eve-6': 'Sixth Hour of the Eve',
+    'eve-9': 'Ninth Hour of the Eve',
+    'eve-11': 'Eleventh Hour of the Eve',
+    'day-1': 'First Hour',
+    'day-3': 'Third Hour',
+    'day-6': 'Sixth Hour',
+    'day-9': 'Ninth Hour',
+    'day-11': 'Eleventh Hour',
+    'day-12': 'Twelfth Hour',
+    waters: 'Liturgy of the Waters',
+    praises: 'Vigil Praises',
+    revelation: 'Apocalypse',
+  },
+  serviceOnEve: '{{service}} · {{weekday}} evening',
+  types: {
+    prophecy: 'Prophecy',
+    pauline: 'Pauline',
+    catholic: 'Catholic',
+    acts: 'Acts',
+    psalm: 'Psalm',
+    gospel: 'Gospel',
+    other: 'Reading',
+  },
+  missingServices: {
+    vespers: 'This day has no Vespers.',
+    matins: 'This day has the hours of the Holy Pascha in place of Vespers and Matins.',
+    liturgy:
+      'This day has no Vespers, Matins or Liturgy. The hours of the Holy Pascha are prayed instead.',
+  },
+  eveShortcut: {
+    vespers: { tonight: 'Tonight’s Vespers', otherDay: '{{weekday}} night’s Vespers' },
+    hours: { tonight: 'Tonight’s hours', otherDay: '{{weekday}} night’s hours' },
+  },
+  optional: 'Omitted in some editions',
+  summaryOnly: 'Summary only',
+  nameOnly: 'Text not bundled',
   reader: {
     translation: 'Translation',
     translationName: { kjv: 'King James', web: 'World English' },
+    translationFullName: { kjv: 'King James Version', web: 'World English Bible' },
+    translationAbbreviation: { kjv: 'KJV', web: 'WEB' },
     textSize: 'Text size',
     textOptions: 'Translation and text size',
     smallerText: 'Smaller text',
     largerText: 'Larger text',
     psalmHeading: 'Psalm {{hebrew}} · Septuagint {{septuagint}}',
+    previousReading: 'Previous reading, {{name}}',
+    nextReading: 'Next reading, {{name}}',
+    position: '{{number}} of {{total}}',
   },
+  unbundled: {
+    title: 'This text is not bundled',
+    missingBook:
+      'It is in the Church’s Old Testament, but in neither of Nofri’s two translations. Read it in the Katameros, or in a Bible with the deuterocanonical books.',
+    missingReference:
+      'It has no chapter and verse in the Bible. Read it in the book of the Holy Pascha.',
+    summary: 'Summary · not Scripture',
+    summaryNote: 'A model-written summary, not the words read in church.',
+  },
+  synaxarium: {
+    title: 'Synaxarium',
+    disclaimer: 'These entries are model-written retellings, not the text read in church.',
+    goToEntry: 'Go to {{name}}',
+    kinds: {
+      apparition: 'Apparition',
+      commemoration: 'Commemoration',
+      consecration: 'Consecration',
+      council: 'Council',
+      departure: 'Departure',
+      fast: 'Fast',
+      feast: 'Feast',
+      martyrdom: 'Martyrdom',
+      miracle: 'Miracle',
+      monthly: 'Monthly commemoration',
+      relics: 'Relics',
+    },
+  },
+  digest: {
+    title: 'Daily digest',
+    reflection: 'Reflection',
+    reflectionCredit: 'A model-written reflection from Nofri',
+    saintOfDay: 'Synaxarium: {{name}}',
+    allReadings: 'All readings',
+    share: 'Share the digest',
+  },
+  search: {
+    empty: {
+      title: 'Find a feast or a saint',
+      message: 'Search by name, such as St Mina or Easter, or by a Coptic date, such as 29 Kiahk.',
+    },
+    noResults: {
+      title: 'No feasts or saints found',
+      message: 'Try another spelling, or only the first letters of the name.',
+    },
+    invalidDate: {
+      title: 'No such date in this calendar',
+      message:
+        'A Coptic month has 30 days, and Nasie has 5 or 6. Nofri covers the years 1900 to 2099.',
+    },
+  },
+  about,
+  books,
 } as const;
