@@ -26,3 +26,8 @@ div:has(> input[role='switch']:checked) > div:nth-child(2) {
 textarea {
   field-sizing: content;
 }
+
+/* As every view on a phone. */
+svg {
+  flex-shrink: 0;
+}

@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import { useAppStore } from '@/context/runtime';
 import type { IsoDate, Weekday } from '@/domain/dates/iso-date';
 import { COMPACT_FONT_SCALE } from '@/styles/tokens';
@@ -22,4 +24,9 @@ export function useHasLargeText(): boolean {
 export function useFirstWeekday(): Weekday {
   const deviceWeekday = useAppStore('device', (state) => state.firstWeekday);
   return useAppStore('settings', (state) => state.settings.firstWeekday) ?? deviceWeekday;
+}
+
+/** The window's width divided by the font scale: the room that text has. */
+export function useTextRelativeWidth(): number {
+  return useWindowDimensions().width / useAppStore('device', (state) => state.fontScale);
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { CalendarSystemToggle } from '@/components/month/calendar-system-toggle';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
@@ -19,10 +20,6 @@ import { COMPACT_FONT_SCALE, SCREEN_MARGIN, TEXT_VARIANTS } from '@/styles/token
 const MODE_OPTIONS = (['month', 'week', 'day'] as const).map((value) => ({
   value,
   label: t(`calendar.modes.${value}`),
-}));
-const SYSTEM_OPTIONS = (['gregorian', 'coptic'] as const).map((value) => ({
-  value,
-  label: t(`calendar.systems.${value}`),
 }));
 
 /** The margins, both buttons and the chevron. */
@@ -44,7 +41,6 @@ function useViewTitle(): ViewTitle {
 export function ViewHeader(): ReactNode {
   const navigation = useNavigation();
   const { mode, selectedDate, setMode, goToDate } = useAppStore('view', (state) => state);
-  const [system, setSystem] = useSetting('calendarSystem');
   const today = useToday();
   const { title, subtitle } = useViewTitle();
   // A long title shrinks instead of wrapping, so the header keeps its height during a swipe.
@@ -94,14 +90,7 @@ export function ViewHeader(): ReactNode {
           value={mode}
           onChange={setMode}
         />
-        {mode === 'month' && (
-          <SegmentedControl
-            label={t('calendar.systemLabel')}
-            options={SYSTEM_OPTIONS}
-            value={system}
-            onChange={setSystem}
-          />
-        )}
+        {mode === 'month' && <CalendarSystemToggle />}
       </View>
     </View>
   );

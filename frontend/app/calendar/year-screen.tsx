@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ObservanceRow } from '@/components/church/observance-row';
 import { ExportYearButton } from '@/components/transfer/export-year-button';
@@ -12,7 +12,6 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SmallMonth } from '@/components/year/small-month';
 import { YearPicker } from '@/components/year/year-picker';
 import { Section } from '@/components/ui/section';
-import { useAppStore } from '@/context/runtime';
 import { formatCopticDay } from '@/domain/church/church-text';
 import { toCopticDate } from '@/domain/church/coptic-date';
 import { listYearObservances, type Observance } from '@/domain/church/observances';
@@ -24,6 +23,7 @@ import {
   LAST_SUPPORTED_YEAR,
 } from '@/domain/dates/iso-date';
 import { formatDateRange } from '@/domain/views/titles';
+import { useTextRelativeWidth } from '@/hooks/use-device';
 import { t } from '@/locales/i18n';
 
 import type { ScreenProps } from '../stack';
@@ -37,8 +37,7 @@ const TAB_OPTIONS = (['months', 'observances'] as const).map((value) => ({
 }));
 
 function MonthOverview({ year }: { year: number }): ReactNode {
-  const fontScale = useAppStore('device', (state) => state.fontScale);
-  const columnCount = useWindowDimensions().width / fontScale >= THREE_COLUMN_MIN_WIDTH ? 3 : 2;
+  const columnCount = useTextRelativeWidth() >= THREE_COLUMN_MIN_WIDTH ? 3 : 2;
   return (
     <Card>
       <View style={styles.months}>
@@ -55,7 +54,7 @@ function MonthOverview({ year }: { year: number }): ReactNode {
 function describeDates({ startDate, endDate }: Observance): string {
   const count = countDaysBetween(startDate, endDate) + 1;
   if (count === 1) return `${formatDate(startDate, 'medium')} · ${formatCopticDay(startDate)}`;
-  const style = endDate.startsWith(startDate.slice(0, 4)) ? 'dayMonth' : 'dayMonthYear';
+  const style = endDate.startsWith(startDate.slice(0, 4)) ? 'dayMonth' : 'dayShortMonthYear';
   return `${formatDateRange({ startDate, endDate }, style)} · ${t('calendar.year.dayCount', { count })}`;
 }
 

@@ -98,7 +98,7 @@ export const DayCell = memo(function DayCell({
 });
 
 const useStyles = createStylesHook((palette) => ({
-  cell: { flex: 1, alignItems: 'center', paddingTop: 6 },
+  cell: { flex: 1, alignItems: 'center', paddingTop: 7 },
   fastCell: { backgroundColor: palette.fastBackground },
   feastCell: { backgroundColor: palette.feastBackground },
   pressedCell: { backgroundColor: palette.border },
@@ -129,6 +129,6 @@ const useStyles = createStylesHook((palette) => ({
   dots: { height: 10, flexDirection: 'row', alignItems: 'center', gap: 3, marginTop: 1 },
   dot: { width: 6, height: 6, borderRadius: 3 },
   plus: { fontFamily: FONTS.bold, fontSize: 11, lineHeight: 11, color: palette.textSecondary },
-  fastMarker: { position: 'absolute', top: 3, start: 3 },
-  feastMarker: { position: 'absolute', top: 3, end: 3 },
+  fastMarker: { position: 'absolute', top: 2, start: 2 },
+  feastMarker: { position: 'absolute', top: 2, end: 2 },
 }));

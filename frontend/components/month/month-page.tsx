@@ -1,20 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode, useCallback } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useAppStore } from '@/context/runtime';
 import { createStylesHook, usePalette } from '@/context/theme';
 import { getCalendarColor } from '@/domain/calendars/visible-events';
+import { toCopticDate } from '@/domain/church/coptic-date';
 import type { DateRange, IsoDate } from '@/domain/dates/iso-date';
 import { groupOccurrencesByDate } from '@/domain/events/occurrences';
 import { buildMonthRows } from '@/domain/views/month-cells';
-import { useFirstWeekday, useToday } from '@/hooks/use-device';
+import { useFirstWeekday, useTextRelativeWidth, useToday } from '@/hooks/use-device';
 import { useDoubleTap } from '@/hooks/use-double-tap';
 import { useOccurrences } from '@/hooks/use-occurrences';
 import { useSetting } from '@/hooks/use-setting';
 import { adaptCalendarColor } from '@/styles/palettes';
 
 import { DayCell, MAX_DOT_COUNT } from './day-cell';
+import { LittleMonthNote } from './little-month-note';
 
 /** The narrowest window, at font scale 1, whose cells fit a date such as "28 Paone". */
 const MONTH_NAME_MIN_WIDTH = 356;
@@ -27,8 +29,8 @@ export const MonthPage = memo(function MonthPage(month: DateRange): ReactNode {
   const [system] = useSetting('calendarSystem');
   const calendars = useAppStore('calendars', (state) => state.calendars);
   const goToDate = useAppStore('view', (state) => state.goToDate);
-  const fontScale = useAppStore('device', (state) => state.fontScale);
-  const showsMonthName = useWindowDimensions().width / fontScale >= MONTH_NAME_MIN_WIDTH;
+  const showsMonthName = useTextRelativeWidth() >= MONTH_NAME_MIN_WIDTH;
+  const isLittleMonth = system === 'coptic' && toCopticDate(month.startDate).month === 13;
   const rows = buildMonthRows(month, useFirstWeekday());
   const occurrencesByDate = groupOccurrencesByDate(
     useOccurrences(month.startDate, month.endDate),
@@ -72,12 +74,13 @@ export const MonthPage = memo(function MonthPage(month: DateRange): ReactNode {
           {row.map(renderCell)}
         </View>
       ))}
+      {isLittleMonth && <LittleMonthNote />}
     </View>
   );
 });
 
 const useStyles = createStylesHook((palette) => ({
   fill: { flex: 1 },
-  row: { flex: 1, maxHeight: '25%', flexDirection: 'row' },
+  row: { flex: 1, flexDirection: 'row' },
   divider: { borderTopWidth: 1, borderColor: palette.border },
 }));

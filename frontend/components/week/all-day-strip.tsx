@@ -12,7 +12,7 @@ import { t } from '@/locales/i18n';
 import { FONTS } from '@/styles/tokens';
 
 import { EventBlock } from './event-block';
-import { AXIS_WIDTH, WEEK_FONT_SCALE } from './metrics';
+import { AXIS_WIDTH, limitLineCount } from './metrics';
 
 const LANE_HEIGHT = 24;
 /** Half a lane shows that the strip scrolls. */
@@ -24,20 +24,44 @@ interface AllDayStripProps {
   laneCount: number;
 }
 
-function getBarFrame(dayIndex: number, dayCount: number, laneIndex: number): ViewStyle {
+function getBarFrame({ startDayIndex, dayCount, laneIndex }: AllDayBar): ViewStyle {
   return {
-    start: `${(dayIndex / 7) * 100}%`,
+    start: `${(startDayIndex / 7) * 100}%`,
     width: `${(dayCount / 7) * 100}%`,
     top: laneIndex * LANE_HEIGHT,
     height: LANE_HEIGHT,
   };
 }
 
-export function AllDayStrip({ dates, bars, laneCount }: AllDayStripProps): ReactNode {
+function FeastCell({ date }: { date: IsoDate }): ReactNode {
   const styles = useStyles();
   const showDate = useShowDate();
-  const feasts = dates.map((date) => findPrincipalFeast(getChurchDay(date)));
-  const feastLaneCount = feasts.some(Boolean) ? 1 : 0;
+  const feast = findPrincipalFeast(getChurchDay(date));
+  return (
+    <View style={styles.fill}>
+      {feast && (
+        <Touchable
+          aria-label={feast.name}
+          onPress={() => showDate(date, 'day')}
+          style={styles.feast}
+        >
+          <AppText
+            variant="caption"
+            color="feast"
+            numberOfLines={limitLineCount(feast.shortName, 2)}
+            maxFontSizeMultiplier={1}
+            style={styles.feastName}
+          >
+            {feast.shortName}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+export function AllDayStrip({ dates, bars, laneCount }: AllDayStripProps): ReactNode {
+  const styles = useStyles();
   return (
     <ScrollView bounces={false} style={styles.strip} contentContainerStyle={styles.content}>
       <AppText
@@ -48,39 +72,23 @@ export function AllDayStrip({ dates, bars, laneCount }: AllDayStripProps): React
       >
         {t('calendar.week.allDay')}
       </AppText>
-      <View
-        style={[styles.lanes, { height: Math.max(1, feastLaneCount + laneCount) * LANE_HEIGHT }]}
-      >
-        {feasts.map(
-          (feast, dayIndex) =>
-            feast && (
-              <Touchable
-                key={dayIndex}
-                aria-label={feast.name}
-                onPress={() => showDate(dates[dayIndex], 'day')}
-                style={[styles.feast, getBarFrame(dayIndex, 1, 0)]}
-              >
-                <AppText
-                  variant="caption"
-                  color="feast"
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={WEEK_FONT_SCALE}
-                  style={styles.feastName}
-                >
-                  {feast.shortName}
-                </AppText>
-              </Touchable>
-            ),
-        )}
-        {bars.map(({ occurrence, startDayIndex, dayCount, laneIndex }) => (
-          <EventBlock
-            key={occurrence.event.id + occurrence.occurrenceDate}
-            occurrence={occurrence}
-            date={dates[startDayIndex]}
-            lineCount={1}
-            frame={getBarFrame(startDayIndex, dayCount, feastLaneCount + laneIndex)}
-          />
-        ))}
+      <View style={styles.fill}>
+        <View style={styles.feasts}>
+          {dates.map((date) => (
+            <FeastCell key={date} date={date} />
+          ))}
+        </View>
+        <View style={{ height: laneCount * LANE_HEIGHT }}>
+          {bars.map((bar) => (
+            <EventBlock
+              key={bar.occurrence.event.id + bar.occurrence.occurrenceDate}
+              occurrence={bar.occurrence}
+              date={dates[bar.startDayIndex]}
+              lineCount={1}
+              frame={getBarFrame(bar)}
+            />
+          ))}
+        </View>
       </View>
     </ScrollView>
   );
@@ -95,10 +103,12 @@ const useStyles = createStylesHook((palette) => ({
     borderColor: palette.border,
   },
   content: { flexDirection: 'row', paddingVertical: 3 },
-  label: { width: AXIS_WIDTH, paddingTop: 5, textAlign: 'center' },
-  lanes: { flex: 1 },
+  label: { width: AXIS_WIDTH, paddingVertical: 5, textAlign: 'center' },
+  fill: { flex: 1 },
+  feasts: { flexDirection: 'row' },
   feast: {
-    position: 'absolute',
+    flexGrow: 1,
+    paddingVertical: 4,
     justifyContent: 'center',
     borderRadius: 6,
     borderWidth: 1,

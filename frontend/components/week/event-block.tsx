@@ -14,7 +14,7 @@ import { useOpenEvent } from '@/hooks/use-open-event';
 import { applyOpacity } from '@/styles/palettes';
 import { FONTS } from '@/styles/tokens';
 
-import { WEEK_FONT_SCALE } from './metrics';
+import { limitLineCount, WEEK_FONT_SCALE } from './metrics';
 
 interface EventBlockProps {
   occurrence: Occurrence;
@@ -43,7 +43,7 @@ export function EventBlock({ occurrence, date, lineCount, frame }: EventBlockPro
           {lineCount > 0 && (
             <AppText
               variant="caption"
-              numberOfLines={lineCount}
+              numberOfLines={limitLineCount(event.title, lineCount)}
               maxFontSizeMultiplier={WEEK_FONT_SCALE}
               style={styles.title}
             >

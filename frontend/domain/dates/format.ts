@@ -19,6 +19,8 @@ const DATE_PATTERNS = {
   dayShortMonth: 'd MMM',
   /** 30 January 2027 */
   dayMonthYear: 'd MMMM yyyy',
+  /** 30 Jan 2027 */
+  dayShortMonthYear: 'd MMM yyyy',
   /** January 2027 */
   monthYear: 'MMMM yyyy',
   month: 'MMMM',
@@ -28,7 +30,7 @@ const DATE_PATTERNS = {
   narrowWeekday: 'EEEEE',
 } as const;
 
-type DateStyle = keyof typeof DATE_PATTERNS;
+export type DateStyle = keyof typeof DATE_PATTERNS;
 
 const REFERENCE_SUNDAY = '2023-01-01';
 

@@ -1,7 +1,7 @@
 import { t } from '../../locales/i18n';
 import { toCopticDate } from '../church/coptic-date';
 import { getCopticMonth } from '../church/coptic-months';
-import { formatDate } from '../dates/format';
+import { type DateStyle, formatDate } from '../dates/format';
 import { countDaysBetween, type DateRange, type IsoDate } from '../dates/iso-date';
 import type { CalendarSystem } from './pages';
 
@@ -28,10 +28,7 @@ function listCopticWords(date: IsoDate): string[] {
   return [String(day), getCopticMonth(month).name, String(year)];
 }
 
-export function formatDateRange(
-  range: DateRange,
-  style: 'dayMonth' | 'dayShortMonth' | 'dayMonthYear',
-): string {
+export function formatDateRange(range: DateRange, style: DateStyle): string {
   return formatRange(range, (date) => formatDate(date, style).split(' '));
 }
 

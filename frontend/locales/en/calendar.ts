@@ -11,6 +11,10 @@ export const calendar = {
   noEvents: 'No events. Double-tap a day to add one',
   allDay: 'All day',
   dayOfSpan: 'Day {{day}} of {{total}}',
+  littleMonth: {
+    title: 'The Little Month',
+    message: 'Five days close the Coptic year, and six in a leap year. Nayrouz follows.',
+  },
   comingUp: 'Coming up',
   inDays_one: 'in {{count}} day',
   inDays_other: 'in {{count}} days',
