@@ -1,7 +1,7 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'backend/test/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'backend/test/**', 'bench/screens/**'];
 
 function forbidFrontendImports(target, directories) {
   return { target: `frontend/${target}`, from: directories.map((name) => `frontend/${name}`) };
