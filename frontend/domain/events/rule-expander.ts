@@ -20,7 +20,7 @@ const SUPPORTED_FREQUENCY = /^(DAILY|WEEKLY|MONTHLY|YEARLY)$/;
  * The calendars that rrule-temporal computes arithmetically. Its other ones need `Intl` calendars,
  * which Hermes does not guarantee, and it reads an unknown RSCALE as Gregorian.
  */
-const SUPPORTED_RSCALE = /^(GREGORIAN|COPTIC|HEBREW|INDIAN|ISLAMIC-CIVIL|ISLAMIC-TBLA)$/;
+export const SUPPORTED_RSCALE = /^(GREGORIAN|COPTIC|HEBREW|INDIAN|ISLAMIC-CIVIL|ISLAMIC-TBLA)$/;
 
 /** Lets a daily rule traverse every supported date. */
 const MAX_ITERATIONS = countDaysBetween(FIRST_SUPPORTED_DATE, LAST_SUPPORTED_DATE) + 2;

@@ -1,1 +1,204 @@
-export const transfer = {} as const;
+export const transfer = {
+  untitled: '(No title)',
+  count: '{{count, number}}',
+  eventCount_one: '{{count, number}} event',
+  eventCount_other: '{{count, number}} events',
+  dateSpan: { bounded: '{{start}} to {{end}}', endless: '{{start}} onwards' },
+  chooseFile: 'Choose a file',
+  chooseAnotherFile: 'Choose another file',
+  reading: { title: 'Reading the file', message: 'Nothing changes until you confirm.' },
+  keepOpen: 'Keep Nofri open until this has finished.',
+  unreadableFile: {
+    title: 'That file couldn’t be opened',
+    message:
+      'It may not be a text file, or it may still be downloading. Save it on this phone and choose it again.',
+  },
+  import: {
+    title: 'Import a calendar',
+    privacy: 'The file is read on this phone',
+    intro: {
+      title: 'Bring your events with you',
+      message: 'Export an .ics file from your other calendar, then choose it here.',
+    },
+    help: {
+      title: 'Where to find the file',
+      google: {
+        name: 'Google Calendar',
+        steps: 'On a computer: Settings, Import & export, Export. Then unpack the zip.',
+      },
+      apple: { name: 'Apple Calendar', steps: 'On a Mac: select the calendar, then File, Export.' },
+      outlook: { name: 'Outlook', steps: 'On a computer: File, Save Calendar, with full details.' },
+    },
+    refusal: {
+      zipArchive: {
+        title: 'That is a zip archive',
+        message:
+          'Unpack it first: tap it in your phone’s Files app, then choose the .ics file inside.',
+      },
+      notCalendar: {
+        title: 'That isn’t a calendar file',
+        message: 'Choose an .ics file exactly as your other calendar exported it.',
+      },
+      tooLarge: {
+        title: 'That file is over {{megabytes}} MB',
+        message: 'Export one calendar or a few years at a time, and import each file.',
+      },
+      tooManyEvents: {
+        title: 'That file has over {{eventLimit, number}} events',
+        message: 'Export one calendar or a few years at a time, and import each file.',
+      },
+    },
+    truncated: {
+      title: 'This file is incomplete',
+      message: 'Its end is missing, so some events may be too. Export it again to import the rest.',
+    },
+    skippedCount_one: '{{count, number}} more can’t be imported',
+    skippedCount_other: '{{count, number}} more can’t be imported',
+    skippedNote: 'The summary will say why.',
+    destination: 'Add to',
+    newCalendar: 'A new calendar',
+    sharedCalendar: 'Every member will see these events',
+    hiddenCalendar: 'Hidden',
+    copies: {
+      title_one: '{{count, number}} is already in another calendar',
+      title_other: '{{count, number}} are already in another calendar',
+      label: 'Add copies here too',
+    },
+    confirm_zero: 'Nothing new to import',
+    confirm_one: 'Import {{count, number}} event',
+    confirm_other: 'Import {{count, number}} events',
+    saving: 'Importing your events',
+    summary: {
+      title: 'Import finished',
+      message: 'Your events are in {{calendar}}.',
+      hiddenMessage:
+        'Your events are in {{calendar}}, which is hidden. Show it from the Calendars tab.',
+      failedTitle: 'The import stopped',
+      failedMessage:
+        'Saved {{savedCount, number}} of {{totalCount, number}}. Free some space on this phone, then import the rest.',
+      retry: 'Import the rest',
+      emptyTitle: 'No events to import',
+      emptyMessage: '{{fileName}} has no events that Nofri can import.',
+      added: 'Added',
+      updated: 'Updated from the file',
+      unchanged: 'Already in Nofri',
+      unsaved: 'Not saved',
+      skipped: 'Skipped · {{count, number}}',
+      adjusted: 'Imported with a change · {{count, number}}',
+    },
+    reason: {
+      cancelled: 'It was cancelled.',
+      duplicate: 'The file has another copy of it, or a later version.',
+      invalidDate: 'One of its dates is missing or isn’t a real date.',
+      malformed: 'Its entry in the file is damaged.',
+      notEvent: 'It is a task or a journal entry, not an event.',
+      outOfRange: 'It falls outside the years 1900 to 2099.',
+      subDailyRule: 'It repeats more than once a day.',
+      unsupportedRule: 'Nofri can’t read how it repeats.',
+      endBeforeStart: 'It ended before it started, so it now ends at its start.',
+      notesShortened: 'Its notes were shortened to {{notesLimit, number}} characters.',
+      remindersDropped:
+        'A reminder was left out. Nofri keeps up to five, from four weeks before the start.',
+      unknownZone: 'Its time zone is unknown, so this phone’s was used.',
+      unreadableText: 'Some of its text is damaged in the file, or isn’t saved as UTF-8.',
+    },
+  },
+  export: {
+    calendar: 'Export as a file',
+    preparing: 'Preparing the file',
+    emptyCalendar: 'This calendar has no events to export.',
+    failed: 'The file couldn’t be made. Free some space on this phone and try again.',
+    year: 'Export the feasts and fasts of {{year}}',
+    yearName: 'Coptic feasts and fasts {{year}}',
+    defaultFileName: 'Calendar',
+  },
+  backup: {
+    title: 'Backup and restore',
+    fileName: 'Nofri backup {{date}}',
+    file: {
+      section: 'Backup file',
+      title: 'Calendars, events and settings',
+      calendarCount_one: '{{events}} in {{count}} calendar',
+      calendarCount_other: '{{events}} in {{count}} calendars',
+      accountTitle: 'Synced and shared calendars',
+      accountMessage: 'Not in the file. They come back when you sign in.',
+      unreadableMessage: 'It won’t be in the file, so keep your earlier backups too.',
+      save: 'Save a backup',
+    },
+    practices: {
+      title: 'Include practices',
+      message: 'For this file only. Anyone who has it can read them.',
+    },
+    restore: { title: 'Restore from a file', message: 'Adds to what is here and deletes nothing' },
+    snapshot: {
+      section: 'With your phone’s backup',
+      title: 'Automatic copy',
+      message:
+        'Nofri keeps a current copy of this phone’s calendars and settings for your iCloud or Android backup, and offers it on a new phone. Practices are never in it.',
+      failedTitle: 'The automatic copy is out of date',
+      failedMessage: 'It couldn’t be saved. Free some space on this phone.',
+    },
+  },
+  offer: {
+    freshInstall: {
+      title: 'Bring back your calendars?',
+      message:
+        'Nofri found a copy from your phone’s backup. It makes no new copy until you restore or discard this one.',
+    },
+    unreadableData: {
+      title: 'An earlier copy may have what is missing',
+      message: 'Nofri makes no new copy until you restore or discard this one.',
+    },
+    review: 'See what it holds',
+    decline: {
+      title: 'Discard this copy?',
+      message: 'Events that are only in the copy will be lost.',
+      confirm: 'Discard the copy',
+    },
+  },
+  restore: {
+    title: 'Restore',
+    intro: {
+      title: 'Restore from a backup',
+      message:
+        'Choose a file that you saved from Nofri. You’ll see what it holds before anything changes.',
+    },
+    refusal: {
+      notBackup: {
+        title: 'That isn’t a Nofri backup',
+        message:
+          'A backup’s name starts with “Nofri backup”. To add an .ics file, use the Calendars tab.',
+      },
+      newerVersion: {
+        title: 'This backup is from a newer Nofri',
+        message: 'Nothing was changed. Update Nofri, then restore it.',
+      },
+      damaged: {
+        title: 'This backup is damaged',
+        message:
+          'Nothing was changed. Save a new backup on the other phone, or choose an earlier one.',
+      },
+    },
+    savedOn: 'Saved on {{date}}',
+    mergeNote: 'Nothing on this phone is deleted. Where both have an item, the later edit is kept.',
+    contents: 'What it holds',
+    settings: 'Settings',
+    practices: 'Practices and their history',
+    confirm: 'Restore',
+    saving: 'Restoring your backup',
+    failed: {
+      title: 'The restore stopped',
+      message: 'Nothing was lost. Free some space on this phone, then restore again to finish.',
+    },
+    finished: {
+      title: 'Backup restored',
+      message_zero: 'This phone’s events were already up to date.',
+      message_one: '{{count, number}} event was added or updated.',
+      message_other: '{{count, number}} events were added or updated.',
+    },
+    uploaded: {
+      title: '{{name}} was left as it is',
+      message: 'It now syncs with your account, so the backup’s events weren’t added to it.',
+    },
+  },
+} as const;

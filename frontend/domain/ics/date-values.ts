@@ -1,0 +1,82 @@
+import { buildIsoDate, type IsoDate } from '../dates/iso-date';
+import { convertWallTime } from '../dates/time-zone';
+import { buildWallTime, getDatePart, getTimePart, type WallTime } from '../dates/wall-time';
+import { IcsEventError } from './problems';
+import type { IcsComponent, IcsProperty } from './properties';
+import type { ReadContext } from './read-context';
+
+/** A DATE or DATE-TIME value, to the minute. */
+export interface DateValue {
+  /** At 00:00 when `isDate`. */
+  wallTime: WallTime;
+  isDate: boolean;
+  /** Null for a date and for a floating time. */
+  zone: string | null;
+}
+
+const DATE_TIME_PATTERN =
+  /^(\d{4})(0[1-9]|1[0-2])(0[1-9]|[12]\d|3[01])(?:T([01]\d|2[0-3])([0-5]\d)(?:\d\d)?)?(Z)?$/i;
+
+/** Apple dates a birthday of unknown year in 1604. The calendar repeats after 400 years. */
+const UNKNOWN_YEAR = '1604';
+const UNKNOWN_YEAR_SUBSTITUTE = '2004';
+
+/** Punctuates the date of a DATE or DATE-TIME value, without validating it. */
+export function toIsoDate(value: string): IsoDate {
+  return `${value.slice(0, 4)}-${value.slice(4, 6)}-${value.slice(6, 8)}`;
+}
+
+/** Outlook can leave a TZID such as "(UTC+02:00) Cairo" unquoted, so its colon starts the value. */
+export function repairZoneParameter(property: IcsProperty): IcsProperty {
+  const { parameters, value } = property;
+  const colonIndex = value.lastIndexOf(':');
+  if (colonIndex === -1) return property;
+  return {
+    parameters: { ...parameters, tzid: `${parameters.tzid}:${value.slice(0, colonIndex)}` },
+    value: value.slice(colonIndex + 1),
+  };
+}
+
+/** A time in an unknown zone is reported for `component` and becomes floating. */
+export function parseDateValue(
+  property: IcsProperty,
+  component: IcsComponent,
+  context: ReadContext,
+): DateValue {
+  const { parameters, value } = repairZoneParameter(property);
+  const match = DATE_TIME_PATTERN.exec(value);
+  if (!match) throw new IcsEventError('invalidDate');
+  const [, writtenYear, month, day, hour, minute, utcSuffix] = match;
+  const year = writtenYear === UNKNOWN_YEAR ? UNKNOWN_YEAR_SUBSTITUTE : writtenYear;
+  const date = `${year}-${month}-${day}`;
+  if (day > '28' && buildIsoDate(Number(year), Number(month), Number(day)) !== date) {
+    throw new IcsEventError('invalidDate');
+  }
+  if (!hour) return { wallTime: buildWallTime(date, '00:00'), isDate: true, zone: null };
+
+  const wallTime = buildWallTime(date, `${hour}:${minute}`);
+  if (utcSuffix) return { wallTime, isDate: false, zone: 'UTC' };
+  const zone = parameters.tzid ? context.zones.resolveZone(parameters.tzid, Number(year)) : null;
+  if (parameters.tzid && !zone) context.reportAdjustment(component, 'unknownZone');
+  return { wallTime, isDate: false, zone };
+}
+
+export function toZoneWallTime({ wallTime, zone }: DateValue, targetZone: string): WallTime {
+  return zone && zone !== targetZone ? convertWallTime(wallTime, zone, targetZone) : wallTime;
+}
+
+/**
+ * Reads a value of an all-day event. Outlook writes the start or the end of a local day as a UTC
+ * time, whose own date can be the day before or after.
+ */
+export function toAllDayWallTime(value: DateValue, { zones }: ReadContext): WallTime {
+  if (value.zone !== 'UTC') return value.wallTime;
+  const dayBoundary = ['UTC', ...zones.listLikelyZones(Number(value.wallTime.slice(0, 4)))]
+    .map((zone) => toZoneWallTime(value, zone))
+    .find((wallTime) => ['00:00', '23:59'].includes(getTimePart(wallTime)));
+  return dayBoundary ?? value.wallTime;
+}
+
+export function toAllDayDate(value: DateValue, context: ReadContext): IsoDate {
+  return getDatePart(toAllDayWallTime(value, context));
+}

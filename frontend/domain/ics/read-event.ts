@@ -1,0 +1,82 @@
+import type { EventRecord } from '@nofri/contracts/event';
+import { LIMITS } from '@nofri/contracts/limits';
+
+import { toIsoDate } from './date-values';
+import { IcsEventError, IcsFileError } from './problems';
+import { type IcsComponent, readOptionalValue } from './properties';
+import type { ReadContext } from './read-context';
+import { readReminders } from './read-reminders';
+import type { Recurrence } from './read-rule';
+import { localizeSchedule } from './read-schedule';
+import { readText } from './read-text';
+import { hashText, shortenText } from './text';
+
+/**
+ * Reads LAST-MODIFIED. Without a past one the result is the Unix epoch, so that every edit in the
+ * app is later. DTSTAMP is no substitute: Google and Outlook set it to the time of the export.
+ */
+function readUpdatedAt(component: IcsComponent, now: string): string {
+  const value = readOptionalValue(component, 'LAST-MODIFIED');
+  const time = `${value.slice(9, 11)}:${value.slice(11, 13)}:${value.slice(13, 15)}`;
+  const instant = Date.parse(`${toIsoDate(value)}T${time}Z`);
+  return new Date(instant > 0 && instant <= Date.parse(now) ? instant : 0).toISOString();
+}
+
+function limitSourceUid(sourceUid: string): string {
+  if (sourceUid.length <= LIMITS.sourceUidLength) return sourceUid;
+  const hash = hashText(sourceUid);
+  return shortenText(sourceUid, LIMITS.sourceUidLength - hash.length) + hash;
+}
+
+export function isCancelled(component: IcsComponent): boolean {
+  return readOptionalValue(component, 'STATUS').toUpperCase() === 'CANCELLED';
+}
+
+/** Runs `read`. If it fails, reports `component` as skipped and returns undefined. */
+export function readOrSkip<Result>(
+  component: IcsComponent,
+  context: ReadContext,
+  read: () => Result,
+): Result | undefined {
+  try {
+    return read();
+  } catch (error) {
+    if (error instanceof IcsFileError) throw error;
+    context.reportSkip(component, error instanceof IcsEventError ? error.reason : 'malformed');
+    return undefined;
+  }
+}
+
+export function readEvent(
+  component: IcsComponent,
+  sourceUid: string,
+  { schedule, rrule }: Recurrence,
+  context: ReadContext,
+): EventRecord {
+  const { title, location, notes } = readText(component, context);
+  // A rule in UTC follows no DST, so a series keeps that zone.
+  const { allDay, start, end, tz } = rrule
+    ? schedule
+    : localizeSchedule(schedule, context.timeZone);
+  return {
+    id: context.createId(),
+    calendarId: context.calendarId,
+    title,
+    allDay,
+    start,
+    end,
+    tz,
+    location,
+    notes,
+    reminders: readReminders(component, schedule, context),
+    rrule,
+    exdates: [],
+    cutoffDate: null,
+    sourceUid: limitSourceUid(sourceUid),
+    createdByUid: null,
+    createdByName: null,
+    assigneeUids: [],
+    updatedAt: readUpdatedAt(component, context.now),
+    deleted: false,
+  };
+}

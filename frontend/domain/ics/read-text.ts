@@ -1,0 +1,41 @@
+import type { EventContent } from '@nofri/contracts/event';
+import { LIMITS } from '@nofri/contracts/limits';
+
+import { t } from '../../locales/i18n';
+import { type IcsComponent, readValue } from './properties';
+import type { ReadContext } from './read-context';
+import { convertHtmlToText, shortenText } from './text';
+
+/** A decoder's substitute for bytes that are not UTF-8. */
+const REPLACEMENT_CHARACTER = '\uFFFD';
+
+export function formatTitle(summary: string): string {
+  return (
+    shortenText(summary.replaceAll('\n', ' '), LIMITS.eventTitleLength) || t('transfer.untitled')
+  );
+}
+
+/** A title or location over its limit is kept whole at the start of the notes. */
+export function readText(
+  component: IcsComponent,
+  context: ReadContext,
+): Pick<EventContent, 'title' | 'location' | 'notes'> {
+  const summary = readValue(component, 'SUMMARY');
+  // Apple puts the name and the address of a place on separate lines.
+  const location = readValue(component, 'LOCATION').replaceAll('\n', ', ');
+  const description = readValue(component, 'DESCRIPTION');
+
+  let notes = context.hasHtmlDescriptions ? convertHtmlToText(description) : description;
+  if (location.length > LIMITS.eventLocationLength) notes = `${location}\n\n${notes}`.trimEnd();
+  if (summary.length > LIMITS.eventTitleLength) notes = `${summary}\n\n${notes}`.trimEnd();
+
+  if (notes.length > LIMITS.eventNotesLength) context.reportAdjustment(component, 'notesShortened');
+  if (component.hasInvalidLine || (summary + location + notes).includes(REPLACEMENT_CHARACTER)) {
+    context.reportAdjustment(component, 'unreadableText');
+  }
+  return {
+    title: formatTitle(summary),
+    location: shortenText(location, LIMITS.eventLocationLength) || null,
+    notes: shortenText(notes, LIMITS.eventNotesLength) || null,
+  };
+}
