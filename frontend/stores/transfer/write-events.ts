@@ -1,0 +1,35 @@
+import type { EventRecord } from '@nofri/contracts/event';
+
+import { groupItems } from '@/domain/group-items';
+
+import { EVENTS_FORMAT, type EventsStore } from '../events-store';
+import { type ProgressListener, yieldToInterface } from './run-steps-async';
+
+const MIN_BATCH_SIZE = 500;
+
+/** A write replaces every shard that it touches, so each shard belongs to one batch only. */
+function listBatches(records: readonly EventRecord[]): EventRecord[][] {
+  const batches: EventRecord[][] = [];
+  for (const shardRecords of groupItems(records, ({ id }) =>
+    EVENTS_FORMAT.getShardName(id),
+  ).values()) {
+    const lastBatch = batches.at(-1);
+    if (lastBatch && lastBatch.length < MIN_BATCH_SIZE) lastBatch.push(...shardRecords);
+    else batches.push(shardRecords);
+  }
+  return batches;
+}
+
+/** Rejects at the first failed write. The records written before it stay. */
+export async function writeEvents(
+  events: EventsStore,
+  records: readonly EventRecord[],
+  onProgress: ProgressListener,
+): Promise<void> {
+  const batches = listBatches(records);
+  for (const [index, upserts] of batches.entries()) {
+    await events.getState().applyChanges({ upserts, removedIds: [] });
+    onProgress((index + 1) / batches.length);
+    await yieldToInterface();
+  }
+}
