@@ -1,3 +1,18 @@
-export type TransferRoutes = { Import: undefined; Backup: undefined };
+import { Stack } from '../stack';
+import { BackupScreen } from './backup-screen';
+import { ImportScreen } from './import-screen';
+import { RestoreScreen } from './restore-screen';
 
-export const transferScreens = null;
+export type TransferRoutes = {
+  Import: undefined;
+  Backup: undefined;
+  Restore: { source: 'file' | 'snapshot' };
+};
+
+export const transferScreens = (
+  <>
+    <Stack.Screen name="Import" component={ImportScreen} />
+    <Stack.Screen name="Backup" component={BackupScreen} />
+    <Stack.Screen name="Restore" component={RestoreScreen} />
+  </>
+);

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { IconBadge } from '@/components/ui/icon-badge';
+import { ListRow } from '@/components/ui/list-row';
+import { Screen } from '@/components/ui/screen';
+import { Toggle } from '@/components/ui/toggle';
+import { useAppStore } from '@/context/runtime';
+import { planImport } from '@/domain/ics/import-plan';
+import type { ImportForm } from '@/hooks/use-import-form';
+import { t } from '@/locales/i18n';
+import type { CalendarFile } from '@/stores/transfer/import-calendar';
+
+import { CountRow } from './count-row';
+import { ImportDestination } from './import-destination';
+
+interface ImportPreviewProps {
+  header: ReactNode;
+  file: CalendarFile;
+  form: ImportForm;
+}
+
+export function ImportPreview({ header, file, form }: ImportPreviewProps): ReactNode {
+  const storedEvents = useAppStore('events', (state) => state.events);
+  const { additions, updates, otherCalendarCount } = planImport(
+    file.events,
+    storedEvents,
+    form.options,
+  );
+  const writeCount = additions.length + updates.length;
+  const unchangedCount = file.events.length - writeCount;
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Button
+          label={t('transfer.import.confirm', { count: writeCount })}
+          disabled={writeCount === 0}
+          onPress={form.submitImport}
+        />
+      }
+    >
+      {file.isTruncated && <Banner {...t('transfer.import.truncated', { returnObjects: true })} />}
+      <Card>
+        <ListRow
+          leading={<IconBadge icon="calendar-outline" size={44} />}
+          title={t('transfer.eventCount', { count: file.events.length })}
+          subtitle={file.dateSpan ?? undefined}
+        />
+        {unchangedCount > 0 && <CountRow outcome="unchanged" count={unchangedCount} />}
+        {file.skippedEvents.length > 0 && (
+          <ListRow
+            icon="alert-circle-outline"
+            iconColor="feast"
+            title={t('transfer.import.skippedCount', { count: file.skippedEvents.length })}
+            subtitle={t('transfer.import.skippedNote')}
+          />
+        )}
+      </Card>
+      <ImportDestination form={form} />
+      {otherCalendarCount > 0 && (
+        <Card>
+          <ListRow
+            icon="copy-outline"
+            title={t('transfer.import.copies.label')}
+            subtitle={t('transfer.import.copies.title', { count: otherCalendarCount })}
+            trailing={
+              <Toggle
+                label={t('transfer.import.copies.label')}
+                value={form.options.allowsCopies}
+                onChange={form.setAllowsCopies}
+              />
+            }
+          />
+        </Card>
+      )}
+    </Screen>
+  );
+}
