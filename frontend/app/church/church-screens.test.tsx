@@ -149,8 +149,8 @@ describe('Synaxarium', () => {
       'St Dasya the Soldier',
     ]);
     expect(
-      screen.getByText(/model-written retellings, not the text read in church/),
-    ).toBeOnTheScreen();
+      screen.getAllByText(/model-written retelling, not the text read in church/),
+    ).toHaveLength(2);
   });
 
   test('the next day after 6 Nasie is in the new year', async () => {

@@ -27,6 +27,7 @@ export function SaintArticle({ saint }: { saint: Saint }): ReactNode {
           {paragraph}
         </AppText>
       ))}
+      <AppText variant="secondary">{t('readings.synaxarium.disclaimer')}</AppText>
     </View>
   );
 }

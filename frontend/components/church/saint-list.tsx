@@ -1,7 +1,6 @@
 import { type ReactNode, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
 import { Chip } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
 import type { Saint } from '@/content/synaxarium';
@@ -75,9 +74,6 @@ export function SaintList({ saints, initialId }: SaintListProps): ReactNode {
             <SaintArticle saint={saint} />
           </View>
         ))}
-        <AppText variant="secondary" style={styles.disclaimer}>
-          {t('readings.synaxarium.disclaimer')}
-        </AppText>
       </ScrollView>
     </>
   );
@@ -90,5 +86,4 @@ const useStyles = createStylesHook((palette) => ({
   item: { gap: 14, paddingVertical: 14 },
   separator: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingBottom: 6 },
   separatorLine: { flex: 1, height: 1, backgroundColor: palette.border },
-  disclaimer: { paddingTop: 10, textAlign: 'center' },
 }));

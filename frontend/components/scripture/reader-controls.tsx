@@ -56,8 +56,27 @@ function TextSizeControl(): ReactNode {
   );
 }
 
+interface ReaderControlsProps {
+  /** True for Scripture, which also offers the choice of translation. */
+  hasTranslation?: boolean;
+}
+
+/** The "Aa" button that shows and hides `ReaderControls`. */
+export function ReaderControlsButton({
+  hasTranslation,
+  onPress,
+}: ReaderControlsProps & { onPress: () => void }): ReactNode {
+  return (
+    <IconButton
+      icon="text-outline"
+      label={t(hasTranslation ? 'readings.reader.textOptions' : 'readings.reader.textSize')}
+      onPress={onPress}
+    />
+  );
+}
+
 /** Shown inline, so that the text beneath it previews each change. */
-export function ReaderControls({ hasTranslation }: { hasTranslation?: boolean }): ReactNode {
+export function ReaderControls({ hasTranslation }: ReaderControlsProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.controls}>

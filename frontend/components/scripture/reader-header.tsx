@@ -1,10 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
 import { StackHeader } from '@/components/ui/headers';
-import { IconButton } from '@/components/ui/icon-button';
-import { t } from '@/locales/i18n';
 
-import { ReaderControls } from './reader-controls';
+import { ReaderControls, ReaderControlsButton } from './reader-controls';
 
 interface ReaderHeaderProps {
   title: string;
@@ -22,9 +20,8 @@ export function ReaderHeader({ title, subtitle, hasTranslation }: ReaderHeaderPr
         title={title}
         subtitle={subtitle}
         actions={
-          <IconButton
-            icon="text-outline"
-            label={t(hasTranslation ? 'readings.reader.textOptions' : 'readings.reader.textSize')}
+          <ReaderControlsButton
+            hasTranslation={hasTranslation}
             onPress={() => setAreControlsVisible(!areControlsVisible)}
           />
         }

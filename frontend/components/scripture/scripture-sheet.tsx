@@ -4,12 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type Step, StepBar, type StepDirection } from '@/components/church/step-bar';
 import { Chip } from '@/components/ui/chip';
-import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheet';
 import { ToastHost } from '@/components/ui/toast-host';
 import { createStylesHook } from '@/context/theme';
 import type { ServiceReading } from '@/domain/readings/reading-set';
-import { getReadingLabel, getReadingTitle } from '@/domain/readings/reading-text';
+import { getReadingLabel, getReadingTitle, hasBundledText } from '@/domain/readings/reading-text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useHasLargeText } from '@/hooks/use-device';
 import { useWakeLock } from '@/hooks/use-reader';
@@ -17,20 +16,34 @@ import { useSetting } from '@/hooks/use-setting';
 import { t } from '@/locales/i18n';
 import { SCREEN_MARGIN } from '@/styles/tokens';
 
-import { ReaderControls } from './reader-controls';
+import { ReaderControls, ReaderControlsButton } from './reader-controls';
 import { ReadingBody } from './reading-body';
 
 /** In a narrower window the translation chip leaves too little room for a book's name. */
 const MIN_WIDTH_WITH_CHIP = 360;
 
-function ControlButtons({ onPress }: { onPress: () => void }): ReactNode {
+/** About as many characters as fit beside the controls. */
+const TITLE_LINE_LENGTH = 16;
+
+/** Breaks a long title after the book's name; it would otherwise wrap inside a range of verses. */
+function wrapTitle(title: string): string {
+  return title.length > TITLE_LINE_LENGTH ? title.replace(/ (?=\d+:)/, '\n') : title;
+}
+
+function ControlButtons({
+  hasTranslation,
+  onPress,
+}: {
+  hasTranslation: boolean;
+  onPress: () => void;
+}): ReactNode {
   const [translation] = useSetting('translation');
   const { width } = useWindowDimensions();
   const hasLargeText = useHasLargeText();
   const abbreviation = t(`readings.reader.translationAbbreviation.${translation}`);
   return (
     <>
-      {width >= MIN_WIDTH_WITH_CHIP && !hasLargeText && (
+      {hasTranslation && width >= MIN_WIDTH_WITH_CHIP && !hasLargeText && (
         <Chip
           label={abbreviation}
           accessibilityLabel={`${t('readings.reader.translation')}, ${abbreviation}`}
@@ -38,7 +51,7 @@ function ControlButtons({ onPress }: { onPress: () => void }): ReactNode {
           onPress={onPress}
         />
       )}
-      <IconButton icon="text-outline" label={t('readings.reader.textOptions')} onPress={onPress} />
+      <ReaderControlsButton hasTranslation={hasTranslation} onPress={onPress} />
     </>
   );
 }
@@ -62,6 +75,7 @@ export function ScriptureSheet({
   const [areControlsVisible, setAreControlsVisible] = useState(false);
   const reading = readings[index];
   const title = getReadingTitle(reading, translation);
+  const hasTranslation = hasBundledText(reading);
   useAnnouncement(title);
   useWakeLock();
 
@@ -80,11 +94,16 @@ export function ScriptureSheet({
     <Sheet
       isScrollable={false}
       overline={`${t(`readings.services.${reading.service}`)} · ${getReadingLabel(reading)}`}
-      title={title}
-      actions={<ControlButtons onPress={() => setAreControlsVisible(!areControlsVisible)} />}
+      title={wrapTitle(title)}
+      actions={
+        <ControlButtons
+          hasTranslation={hasTranslation}
+          onPress={() => setAreControlsVisible(!areControlsVisible)}
+        />
+      }
       onClose={onClose}
     >
-      {areControlsVisible && <ReaderControls hasTranslation />}
+      {areControlsVisible && <ReaderControls hasTranslation={hasTranslation} />}
       <ReadingBody key={index} reading={reading} />
       <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, 4) }]}>
         <StepBar

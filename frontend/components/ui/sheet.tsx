@@ -54,8 +54,12 @@ export function Sheet({
 
   const dragGesture = Gesture.Pan()
     .activeOffsetY(10)
-    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onUpdate(({ translationY }) => {
+      'worklet';
+      offset.set(Math.max(0, translationY));
+    })
     .onEnd(({ translationY, velocityY }, isCompleted) => {
+      'worklet';
       offset.set(withTiming(0, SLIDE_ANIMATION));
       if (isCompleted && (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY)) {
         scheduleOnRN(onClose);
@@ -74,7 +78,7 @@ export function Sheet({
       <GestureHandlerRootView>
         <KeyboardAvoidingView
           behavior="padding"
-          style={[styles.backdrop, { paddingTop: insets.top + 24 }]}
+          style={[styles.backdrop, { paddingTop: insets.top }]}
         >
           <Pressable
             accessible={false}
@@ -137,7 +141,7 @@ const useStyles = createStylesHook((palette) => ({
     backgroundColor: applyOpacity(palette.shadow, 0.5),
   },
   sheet: {
-    flexShrink: 1,
+    maxHeight: '92%',
     borderTopStartRadius: RADII.sheet,
     borderTopEndRadius: RADII.sheet,
     backgroundColor: palette.surface,

@@ -17,9 +17,9 @@ import {
   type ServiceReading,
 } from './reading-set';
 
-/** Returns "Saturday 30 January · 22 Tobe". */
+/** Returns "Saturday 30 January · 22 Tobe", with a no-break space inside the Coptic date. */
 export function formatBothDates(date: IsoDate, today: IsoDate): string {
-  return `${formatDateNear(date, 'long', today)} · ${formatCopticDay(date)}`;
+  return `${formatDateNear(date, 'long', today)} · ${formatCopticDay(date).replace(' ', '\u00a0')}`;
 }
 
 /** Returns "Second Sunday of Hathor" or "Readings of 22 Tobe". */

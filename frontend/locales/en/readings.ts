@@ -201,13 +201,13 @@ export const readings = {
     missingBook:
       'It is in the Church’s Old Testament, but in neither of Nofri’s two translations. Read it in the Katameros, or in a Bible with the deuterocanonical books.',
     missingReference:
-      'It has no chapter and verse in the Bible. Read it in the book of the Holy Pascha.',
+      'It does not follow exact verses of the Bible. Read it in the book of the Holy Pascha.',
     summary: 'Summary · not Scripture',
     summaryNote: 'A model-written summary, not the words read in church.',
   },
   synaxarium: {
     title: 'Synaxarium',
-    disclaimer: 'These entries are model-written retellings, not the text read in church.',
+    disclaimer: 'A model-written retelling, not the text read in church.',
     goToEntry: 'Go to {{name}}',
     kinds: {
       apparition: 'Apparition',
