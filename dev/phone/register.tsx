@@ -3,6 +3,9 @@ import { registerRootComponent } from 'expo';
 import { AppRoot } from '@/app/app-root';
 import { createDeviceServices } from '@/services/device/services';
 
-const services = createDeviceServices();
+import { createPhoneAccountServices } from './account';
+
+const deviceServices = createDeviceServices();
+const services = { ...deviceServices, account: createPhoneAccountServices(deviceServices.account) };
 
 registerRootComponent(() => <AppRoot services={services} />);

@@ -1,27 +1,35 @@
 import type { CalendarContent } from '@nofri/contracts/calendar';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { type CalendarRecord, calendarRecordSchema } from '@/domain/calendars/calendar-record';
-import { CALENDAR_COLORS } from '@/domain/calendars/colors';
-import { t } from '@/locales/i18n';
-import type { CoreServices } from '@/services/services';
+import { updatePendingChange } from '@/domain/sync/calendar-changes';
 
-import type { EventsStore } from './events-store';
-import type { DatabaseStore } from './storage/database-store';
+import {
+  addLocalCalendar,
+  ensureCalendarRemains,
+  listAccessibleCalendars,
+  removeCalendar,
+  rewriteCalendar,
+} from './account/calendar-writes';
+import type { Replica } from './account/replica';
 import type { CollectionFormat } from './storage/shard';
 
+type CalendarChanges = Partial<CalendarContent & { hidden: boolean }>;
+
 interface CalendarsState {
-  /** Oldest first, and never empty. */
+  /** The phone's and the signed-in account's. Oldest first, and never empty. */
   calendars: readonly CalendarRecord[];
   /** Creates a local calendar. */
   createCalendar: (content: CalendarContent) => Promise<CalendarRecord>;
-  updateCalendar: (
-    calendarId: string,
-    changes: Partial<CalendarContent & { hidden: boolean }>,
-  ) => Promise<void>;
-  /** Stores local calendars as they are, for a restore. */
+  /** A synced calendar's new name or colour is queued for the server, which accepts only its owner's. */
+  updateCalendar: (calendarId: string, changes: CalendarChanges) => Promise<void>;
+  /** Stores local calendars as they are, for a restore. It never replaces a synced calendar. */
   restoreCalendars: (calendars: CalendarRecord[]) => Promise<void>;
-  /** Removes a calendar and its events from this device. */
+  /**
+   * Removes a calendar and its events. For a synced calendar, it queues the deletion for all
+   * members if the user is the owner, and otherwise queues leaving it.
+   */
   deleteCalendar: (calendarId: string) => Promise<void>;
 }
 
@@ -34,65 +42,50 @@ export const CALENDARS_FORMAT: CollectionFormat<CalendarRecord> = {
   isRecord: (value): value is CalendarRecord => calendarRecordSchema.safeParse(value).success,
 };
 
-export async function loadCalendarsStore(
-  { clock, createId }: CoreServices,
-  database: DatabaseStore,
-  events: EventsStore,
-): Promise<CalendarsStore> {
-  const collection = await database.getState().openCollection(CALENDARS_FORMAT);
-  const getTimestamp = (): string => new Date(clock.getNow()).toISOString();
-  const listCalendars = (): CalendarRecord[] =>
-    collection.listRecords().sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+function editCalendar(
+  calendar: CalendarRecord,
+  { name = calendar.name, color = calendar.color, hidden = calendar.hidden }: CalendarChanges,
+  updatedAt: string,
+): CalendarRecord {
+  const edited = { ...calendar, name, color, hidden, updatedAt };
+  if (!calendar.accountUid) return edited;
+  return updatePendingChange(edited, {
+    ...(name !== calendar.name && { name }),
+    ...(color !== calendar.color && { color }),
+  });
+}
 
-  function buildLocalCalendar(content: CalendarContent): CalendarRecord {
-    const createdAt = getTimestamp();
-    return {
-      ...content,
-      id: createId(),
-      kind: 'local',
-      ownerUid: null,
-      memberUids: [],
-      members: {},
-      hidden: false,
-      createdAt,
-      updatedAt: createdAt,
-    };
-  }
-
-  function buildDefaultCalendar(): CalendarRecord {
-    return buildLocalCalendar({ name: t('app.defaultCalendarName'), color: CALENDAR_COLORS.blue });
-  }
-
-  if (listCalendars().length === 0)
-    await collection.write(() => ({ upserts: [buildDefaultCalendar()] }));
+export async function loadCalendarsStore(replica: Replica): Promise<CalendarsStore> {
+  const { runExclusive } = replica;
+  await ensureCalendarRemains(replica, () => false);
 
   const store = createStore<CalendarsState>(() => ({
-    calendars: listCalendars(),
-    async createCalendar(content) {
-      const calendar = buildLocalCalendar(content);
-      await collection.write(() => ({ upserts: [calendar] }));
-      return calendar;
-    },
+    calendars: listAccessibleCalendars(replica),
+    createCalendar: (content) => runExclusive(() => addLocalCalendar(replica, content)),
     updateCalendar: (calendarId, changes) =>
-      collection.write(() => {
-        const calendar = collection.findRecord(calendarId);
-        return { upserts: calendar && [{ ...calendar, ...changes, updatedAt: getTimestamp() }] };
-      }),
-    restoreCalendars: (upserts) => collection.write(() => ({ upserts })),
-    async deleteCalendar(calendarId) {
-      const removedIds = events
-        .getState()
-        .events.filter((event) => event.calendarId === calendarId)
-        .map(({ id }) => id);
-      await events.getState().applyChanges({ upserts: [], removedIds });
-      await collection.write(() => ({
-        upserts: listCalendars().some(({ id }) => id !== calendarId)
-          ? []
-          : [buildDefaultCalendar()],
-        removedIds: [calendarId],
-      }));
-    },
+      runExclusive(() =>
+        rewriteCalendar(replica, calendarId, (calendar) =>
+          editCalendar(calendar, changes, replica.getTimestamp()),
+        ),
+      ),
+    restoreCalendars: (calendars) =>
+      runExclusive(() =>
+        replica.calendars.write(() => ({
+          upserts: calendars
+            .filter(({ id }) => !replica.calendars.findRecord(id)?.accountUid)
+            .map(({ accountUid, pendingChange, ...calendar }) => calendar),
+        })),
+      ),
+    deleteCalendar: (calendarId) =>
+      runExclusive(() => removeCalendar(replica, calendarId, 'delete')),
   }));
-  collection.subscribe(() => store.setState({ calendars: listCalendars() }));
+
+  function refreshCalendars(): void {
+    const calendars = listAccessibleCalendars(replica);
+    if (!shallow(calendars, store.getState().calendars)) store.setState({ calendars });
+  }
+
+  replica.calendars.subscribe(refreshCalendars);
+  replica.session.subscribe(refreshCalendars);
   return store;
 }

@@ -1,8 +1,13 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import type { CoreServices } from '@/services/services';
 
-import { type CalendarsStore, loadCalendarsStore } from './calendars-store';
+import { createReplica, type Replica } from './account/replica';
+import { createSessionStore, SESSION_FORMAT, type SessionStore } from './account/session-store';
+import { UNSAVED_CHANGES_FORMAT } from './account/unsaved-store';
+import { CALENDARS_FORMAT, type CalendarsStore, loadCalendarsStore } from './calendars-store';
 import { createDeviceStore, type DeviceStore } from './device-store';
-import { type EventsStore, loadEventsStore } from './events-store';
+import { createEventsStore, EVENTS_FORMAT, type EventsStore } from './events-store';
 import { createOverlayStore, type OverlayStore } from './overlay-store';
 import { loadSettingsStore, type SettingsStore } from './settings-store';
 import { createDatabaseStore, type DatabaseStore } from './storage/database-store';
@@ -13,6 +18,9 @@ export interface CoreStores {
   database: DatabaseStore;
   device: DeviceStore;
   settings: SettingsStore;
+  /** For the account stores. Other features use `session`, `calendars` and `events`. */
+  replica: StoreApi<Replica>;
+  session: SessionStore;
   calendars: CalendarsStore;
   events: EventsStore;
   view: ViewStore;
@@ -21,19 +29,30 @@ export interface CoreStores {
 
 export async function loadCoreStores(services: CoreServices): Promise<CoreStores> {
   const database = createDatabaseStore(services.storage);
+  const { openCollection } = database.getState();
   const device = createDeviceStore(services);
-  const [settings, events] = await Promise.all([
+  const [settings, session, calendars, events, unsavedChanges] = await Promise.all([
     loadSettingsStore(services, database),
-    loadEventsStore(database),
+    openCollection(SESSION_FORMAT),
+    openCollection(CALENDARS_FORMAT),
+    openCollection(EVENTS_FORMAT),
+    openCollection(UNSAVED_CHANGES_FORMAT),
   ]);
-  const calendars = await loadCalendarsStore(services, database, events);
+  const overlay = createOverlayStore();
+  const collections = { session, calendars, events, unsavedChanges };
+  const replica = createReplica(services, collections, (message) =>
+    overlay.getState().showToast({ message }),
+  );
   return {
     database,
     device,
     settings,
-    calendars,
-    events,
+    replica: createStore(() => replica),
+    session: createSessionStore(replica),
+    // Before `calendars`, so that an event disappears no later than its calendar.
+    events: createEventsStore(replica),
+    calendars: await loadCalendarsStore(replica),
     view: createViewStore(device),
-    overlay: createOverlayStore(),
+    overlay,
   };
 }

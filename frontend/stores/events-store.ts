@@ -2,30 +2,24 @@ import type { EventRecord } from '@nofri/contracts/event';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { EventChanges } from '@/domain/events/event-changes';
-import { rebaseEdit } from '@/domain/sync/event-fields';
+import { isAccessible } from '@/domain/sync/calendar-changes';
+import type { EditOptions } from '@/domain/sync/local-edits';
+import type { StoredEvent } from '@/domain/sync/stored-event';
 
-import type { DatabaseStore } from './storage/database-store';
+import { type UndoHandle, writeEdit, writeUndoableEdit } from './account/event-writes';
+import type { Replica } from './account/replica';
 import type { CollectionFormat } from './storage/shard';
-
-/** The caller ends the Undo period by calling exactly one of these. */
-interface UndoHandle {
-  undo: () => Promise<void>;
-  commit: () => void;
-}
-
-interface EditOptions {
-  /** The record as it was when the editor opened. Only fields changed since then are applied. */
-  baseEvent?: EventRecord;
-  /** True for an event newly added in the editor: the calendar's other members are notified. */
-  shouldNotify?: boolean;
-}
 
 interface EventsState {
   /** Every event that the user can see, those of hidden calendars included. */
   events: readonly EventRecord[];
   findEvent: (eventId: string) => EventRecord | undefined;
-  /** Resolves once the changes are stored, and rejects if they are not. */
+  /**
+   * Resolves once the changes are stored, and rejects if they are not. In a synced calendar it also
+   * sets a new event's creator and queues the changes for the server.
+   */
   applyChanges: (changes: EventChanges, options?: EditOptions) => Promise<void>;
+  /** The changed events are not pushed until the Undo period ends. */
   applyUndoableChanges: (changes: EventChanges) => Promise<UndoHandle>;
 }
 
@@ -47,38 +41,46 @@ function isEventRecord(value: unknown): value is EventRecord {
   );
 }
 
-export const EVENTS_FORMAT: CollectionFormat<EventRecord> = {
+export const EVENTS_FORMAT: CollectionFormat<StoredEvent> = {
   name: 'events',
   version: 1,
   getShardName: (id) => id.slice(0, 2),
   isRecord: isEventRecord,
 };
 
-export async function loadEventsStore(database: DatabaseStore): Promise<EventsStore> {
-  const collection = await database.getState().openCollection(EVENTS_FORMAT);
+export function createEventsStore(replica: Replica): EventsStore {
+  function listInaccessibleIds(): string[] {
+    return replica.calendars
+      .listRecords()
+      .filter((calendar) => !isAccessible(calendar, replica.getSession()?.account.uid))
+      .map(({ id }) => id);
+  }
+
+  let inaccessibleIds = listInaccessibleIds();
+  const isExposed = ({ deleted, calendarId }: EventRecord): boolean =>
+    !deleted && !inaccessibleIds.includes(calendarId);
+  const listEvents = (): EventRecord[] => replica.events.listRecords().filter(isExposed);
 
   const store = createStore<EventsState>(() => ({
-    events: collection.listRecords(),
-    findEvent: collection.findRecord,
-    applyChanges: ({ upserts, removedIds }, { baseEvent } = {}) =>
-      collection.write(() => ({
-        upserts: upserts.map((event) =>
-          event.id === baseEvent?.id
-            ? rebaseEdit(collection.findRecord(event.id) ?? baseEvent, baseEvent, event)
-            : event,
-        ),
-        removedIds,
-      })),
-    async applyUndoableChanges(changes) {
-      const changedIds = [...changes.upserts.map(({ id }) => id), ...changes.removedIds];
-      const inverseChanges = {
-        upserts: changedIds.flatMap((id) => collection.findRecord(id) ?? []),
-        removedIds: changedIds.filter((id) => !collection.findRecord(id)),
-      };
-      await collection.write(() => changes);
-      return { undo: () => collection.write(() => inverseChanges), commit: () => undefined };
+    events: listEvents(),
+    findEvent(eventId) {
+      const event = replica.events.findRecord(eventId);
+      return event && isExposed(event) ? event : undefined;
     },
+    applyChanges: (changes, options) =>
+      replica.runExclusive(() => writeEdit(replica, changes, options)),
+    applyUndoableChanges: (changes) =>
+      replica.runExclusive(() => writeUndoableEdit(replica, changes)),
   }));
-  collection.subscribe(() => store.setState({ events: collection.listRecords() }));
+
+  function refreshAccess(): void {
+    const previousIds = inaccessibleIds;
+    inaccessibleIds = listInaccessibleIds();
+    if (inaccessibleIds.join() !== previousIds.join()) store.setState({ events: listEvents() });
+  }
+
+  replica.events.subscribe(() => store.setState({ events: listEvents() }));
+  replica.calendars.subscribe(refreshAccess);
+  replica.session.subscribe(refreshAccess);
   return store;
 }

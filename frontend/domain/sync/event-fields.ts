@@ -30,6 +30,10 @@ export function listAddedExdates(before: EventRecord, after: EventRecord): strin
   return after.exdates.filter((date) => !earlierDates.has(date));
 }
 
+export function mergeExdates(left: readonly string[], right: readonly string[]): string[] {
+  return [...new Set([...left, ...right])].sort();
+}
+
 /** Applies to `current` only what changed from `base` to `edited`. */
 export function rebaseEdit(
   current: EventRecord,
@@ -37,12 +41,31 @@ export function rebaseEdit(
   edited: EventRecord,
 ): EventRecord {
   const removedDates = new Set(listAddedExdates(edited, base));
-  const exdates = new Set([...current.exdates, ...listAddedExdates(base, edited)]);
+  const exdates = mergeExdates(current.exdates, listAddedExdates(base, edited));
   return {
     ...current,
     ...pickFields(edited, listChangedFields(base, edited)),
-    exdates: [...exdates].filter((date) => !removedDates.has(date)).sort(),
+    exdates: exdates.filter((date) => !removedDates.has(date)),
     calendarId: edited.calendarId,
     updatedAt: edited.updatedAt,
+  };
+}
+
+/**
+ * A move replaces a record with a copy. This applies to `replacement` the changes that the original
+ * received from `before` to `after`, except in fields that the move itself changed.
+ */
+export function forwardEdits(
+  replacement: EventRecord,
+  before: EventRecord,
+  after: EventRecord,
+): EventRecord {
+  const keptFields = listChangedFields(before, replacement);
+  if (replacement.calendarId !== before.calendarId) keptFields.push('assigneeUids');
+  const fields = listChangedFields(before, after).filter((field) => !keptFields.includes(field));
+  return {
+    ...replacement,
+    ...pickFields(after, fields),
+    exdates: mergeExdates(replacement.exdates, listAddedExdates(before, after)),
   };
 }

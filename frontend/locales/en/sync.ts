@@ -1,1 +1,45 @@
-export const sync = {} as const;
+const SOMETHING_WENT_WRONG = 'Something went wrong. Try again.';
+
+export const sync = {
+  failures: {
+    accountConflict: 'That email address already has an account. Sign in with an email code.',
+    accountDeleted: 'This account has been deleted.',
+    alreadyMember: 'Already a member',
+    appleRevocationFailed: 'Apple didn’t answer, so your account wasn’t deleted. Try again.',
+    calendarFull: 'This calendar is full',
+    calendarIdTaken: SOMETHING_WENT_WRONG,
+    codeExpired: 'Code expired',
+    codeNotFound: 'Code not found',
+    displayNameRequired: 'Choose a display name first.',
+    eventNotFound: 'That event is no longer in your calendar.',
+    invalidCode: 'That code is wrong or has expired. Check it, or ask for a new one.',
+    invalidRequest: 'That doesn’t look right. Check it and try again.',
+    mailFailed: 'The email couldn’t be sent. Check the address and try again.',
+    notOwner: 'Only the calendar’s owner can do that.',
+    notShared: 'Share this calendar first.',
+    permissionDenied: 'You no longer have permission to do that.',
+    providerFailed: 'That sign-in didn’t work. Try again, or use your email address.',
+    storageFailed: 'That couldn’t be saved. Free some space on this phone and try again.',
+    timeout: 'That took too long. Check your connection and try again.',
+    tooManyAttempts: 'Too many tries',
+    unauthenticated: 'Sign in again to continue.',
+    unavailable: 'Sign-in is unavailable in this version of Nofri.',
+    unexpected: SOMETHING_WENT_WRONG,
+    unreachable: 'Nofri couldn’t connect. Check your connection and try again.',
+  },
+  unsavedReasons: {
+    eventDeleted: 'The event was deleted before your change arrived.',
+    notCreator: 'Only the person who added an event can change it.',
+    notMember: 'The calendar was deleted, or you’re no longer a member.',
+    refused: 'The server didn’t accept this change.',
+  },
+  unsavedCalendarName: 'Not saved',
+  notices: {
+    unsaved_one: '“{{title}}” wasn’t saved. {{reason}} It’s under Not saved in Calendars.',
+    unsaved_other:
+      '{{count}} changes weren’t saved. {{reason}} They’re under Not saved in Calendars.',
+    calendarLost: '“{{name}}” was deleted, or is no longer shared with you.',
+    calendarChangeRefused: 'Only its owner can change or delete “{{name}}”.',
+    deletionRefused: '“{{title}}” wasn’t deleted. Only the person who added it can do that.',
+  },
+} as const;

@@ -2,16 +2,79 @@ import type { Services } from '@/services/services';
 import type { Unsubscribe } from '@/services/system';
 
 import type { CoreStores } from '../core-stores';
+import { type AccountStore, createAccountStore } from './account-store';
+import { createPushStore, PUSH_TOKEN_FORMAT, type PushStore } from './push-store';
+import { SUSPENDED_RECORDS_FORMAT, suspendSignedOutAccounts } from './session-writes';
+import { createSharingStore, type SharingStore } from './sharing-store';
+import { createContextOpener } from './sync-context';
+import { createSyncStore, type SyncStore } from './sync-store';
+import { createSyncWorker } from './sync-worker';
+import { createUnsavedStore, type UnsavedStore } from './unsaved-store';
 
-export type AccountStores = object;
-
-export async function loadAccountStores(
-  _services: Services,
-  _core: CoreStores,
-): Promise<AccountStores> {
-  return {};
+export interface AccountStores {
+  account: AccountStore;
+  sync: SyncStore;
+  sharing: SharingStore;
+  unsaved: UnsavedStore;
+  push: PushStore;
 }
 
-export function startSync(_services: Services, _stores: CoreStores & AccountStores): Unsubscribe {
-  return () => undefined;
+type SyncServices = Pick<Services, 'account'>;
+type SyncStores = AccountStores & Pick<CoreStores, 'session' | 'device'>;
+
+export async function loadAccountStores(
+  { account: services }: SyncServices,
+  { database, device, events, replica: replicaStore }: CoreStores,
+): Promise<AccountStores> {
+  const replica = replicaStore.getState();
+  const { openCollection } = database.getState();
+  const [suspended, tokens] = await Promise.all([
+    openCollection(SUSPENDED_RECORDS_FORMAT),
+    openCollection(PUSH_TOKEN_FORMAT),
+  ]);
+  // A full storage must not prevent the launch: the records stay hidden, and a sign-in repeats this.
+  await Promise.allSettled([
+    replica.runExclusive(() => suspendSignedOutAccounts(replica, suspended)),
+  ]);
+
+  const { subscribeToConnectivity } = services;
+  const openContext = createContextOpener(services, replica);
+  const worker = createSyncWorker({ replica, device, openContext, subscribeToConnectivity });
+  const push = createPushStore({ services, replica, events, tokens, openContext });
+  return {
+    account: createAccountStore({ services, replica, suspended, worker, push, openContext }),
+    sync: createSyncStore(replica, worker),
+    sharing: createSharingStore(replica, worker, openContext),
+    unsaved: createUnsavedStore(replica),
+    push,
+  };
+}
+
+function startPushUpdates({ account }: SyncServices, stores: SyncStores): Unsubscribe[] {
+  const { session, device, push, sync } = stores;
+  const { refreshRegistration } = push.getState();
+  return [
+    session.subscribe((state, previous) => {
+      if (state.account && state.account.uid !== previous.account?.uid) void refreshRegistration();
+    }),
+    device.subscribe(({ isForeground }, previous) => {
+      if (isForeground && !previous.isForeground) void refreshRegistration();
+    }),
+    account.subscribeToConnectivity((isOnline) => {
+      if (isOnline) void refreshRegistration();
+    }),
+    account.push.onReceive(({ data, wasTapped }) => {
+      if (wasTapped) push.setState({ tappedMessage: data });
+      // The message shows that the network works again. In other states the listeners get its event.
+      else if (sync.getState().status === 'failed') void sync.getState().syncNow();
+    }),
+  ];
+}
+
+export function startSync(services: SyncServices, stores: SyncStores): Unsubscribe {
+  const stopFunctions = [
+    stores.sync.getState().startWorker(),
+    ...startPushUpdates(services, stores),
+  ];
+  return () => stopFunctions.forEach((stopFunction) => stopFunction());
 }

@@ -1,0 +1,50 @@
+import type { FailureReason } from '@nofri/contracts/callables';
+
+/** A callable's refusal or one of the client's own reasons. Its text is `sync.failures.<reason>`. */
+export type AccountFailure =
+  | FailureReason
+  /** The build has no Firebase configuration. */
+  | 'unavailable'
+  | 'unreachable'
+  | 'timeout'
+  | 'permissionDenied'
+  | 'providerFailed'
+  /** The provider's email address belongs to an account with another sign-in method. */
+  | 'accountConflict'
+  | 'eventNotFound'
+  | 'storageFailed'
+  | 'unexpected';
+
+export class AccountError extends Error {
+  readonly reason: AccountFailure;
+
+  constructor(reason: AccountFailure, cause?: unknown) {
+    super(`The account operation failed with reason ${reason}.`, { cause });
+    this.reason = reason;
+  }
+}
+
+export function hasFailureReason(error: unknown, ...reasons: AccountFailure[]): boolean {
+  return error instanceof AccountError && reasons.includes(error.reason);
+}
+
+/** Resolves with false if the server refuses `request` for lack of permission. Other failures reject. */
+export async function isPermitted(request: Promise<unknown>): Promise<boolean> {
+  try {
+    await request;
+    return true;
+  } catch (error) {
+    if (hasFailureReason(error, 'permissionDenied', 'notOwner')) return false;
+    throw error;
+  }
+}
+
+const REQUEST_TIMEOUT_MS = 30_000;
+
+/** Rejects with reason `timeout` after 30 seconds. `request` is not cancelled and may still succeed. */
+export function limitDuration<Value>(request: Promise<Value>): Promise<Value> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new AccountError('timeout')), REQUEST_TIMEOUT_MS);
+    request.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}

@@ -1,0 +1,155 @@
+import type { EventDocument } from '@nofri/contracts/documents';
+
+import type { Instant } from '@/domain/dates/time-zone';
+import { MILLISECONDS_PER_MINUTE } from '@/domain/dates/wall-time';
+import { isRegistered } from '@/domain/sync/calendar-changes';
+import { computeClockOffset } from '@/domain/sync/outbox';
+import { hasFailureReason } from '@/services/account-error';
+import type { Unsubscribe } from '@/services/system';
+
+import { listAccountCalendars } from './calendar-writes';
+import { storeCalendarList, storeServerEvents, verifyMembership } from './server-writes';
+import type { SyncContext } from './sync-context';
+
+/** `syncedAt` is a write's request time, so a write can commit after a pull with a later time. */
+const CURSOR_MARGIN_MS = 10 * MILLISECONDS_PER_MINUTE;
+
+/** The state of sync from one foreground, reconnect or retry until the next. */
+export interface Connection extends SyncContext {
+  getServerTime: () => Instant;
+  storeEvents: (documents: EventDocument[]) => Promise<void>;
+  hasUpdates: () => boolean;
+  /** Stores what the listeners have received, then pulls each calendar that is new to this connection. */
+  pullUpdates: () => Promise<void>;
+  /** Listens to the calendar list and to each pulled calendar, or to nothing. */
+  setListening: (shouldListen: boolean) => void;
+}
+
+/** The returned function advances by a monotonic clock, which the user cannot set. */
+async function readServerClock(context: SyncContext): Promise<() => Instant> {
+  const { replica, remote, runExclusive } = context;
+  const serverTime = await remote.readServerTime();
+  const readAt = performance.now();
+  const clockOffset = computeClockOffset(serverTime, replica.clock.getNow());
+  await runExclusive(() => replica.updateSession(() => ({ clockOffset })));
+  return () => serverTime + Math.floor(performance.now() - readAt);
+}
+
+async function pullProfile({ replica, remote, updateAccount }: SyncContext): Promise<void> {
+  const earlierAccount = replica.getSession()?.account;
+  const profile = await remote.readProfile();
+  // A change made on this device during the read is newer than `profile`.
+  await updateAccount((account) => (profile && account === earlierAccount ? profile : {}));
+}
+
+/** Listeners only queue what they receive and call `onUpdate`, so no pull overlaps a push. */
+export async function openConnection(
+  context: SyncContext,
+  onUpdate: () => void,
+): Promise<Connection> {
+  const { replica, remote, runExclusive } = context;
+  const getServerTime = await readServerClock(context);
+  const [calendarList] = await Promise.all([remote.listCalendars(), pullProfile(context)]);
+  await storeCalendarList(context, calendarList);
+
+  const updates: (() => Promise<void>)[] = [];
+  const pulledIds = new Set<string>();
+  const deletedPaths = new Set<string>();
+  const eventListeners = new Map<string, Unsubscribe>();
+  let calendarListener: Unsubscribe | undefined;
+
+  const getCursor = (calendarId: string): Instant | undefined =>
+    replica.getSession()?.cursors[calendarId];
+  // A purge removes the cursor, so a calendar that is left and joined again is pulled again.
+  const isPulled = (calendarId: string): boolean =>
+    pulledIds.has(calendarId) && getCursor(calendarId) !== undefined;
+  const listUnpulledIds = (): string[] =>
+    listAccountCalendars(replica)
+      .filter((calendar) => isRegistered(calendar) && !isPulled(calendar.id))
+      .map(({ id }) => id);
+
+  function queueUpdate(update: () => Promise<void>): void {
+    updates.push(update);
+    onUpdate();
+  }
+
+  /** An acknowledged tombstone removes its record, which an older snapshot must not bring back. */
+  function storeEvents(documents: EventDocument[]): Promise<void> {
+    const currentDocuments = documents.filter(({ calendarId, id, deleted }) => {
+      if (deleted) deletedPaths.add(`${calendarId}/${id}`);
+      return deleted || !deletedPaths.has(`${calendarId}/${id}`);
+    });
+    return storeServerEvents(context, currentDocuments);
+  }
+
+  function storeCursor(calendarId: string, readTime: Instant): Promise<void> {
+    return runExclusive(() =>
+      replica.updateSession(({ cursors }) => ({
+        cursors: { ...cursors, [calendarId]: readTime - CURSOR_MARGIN_MS },
+      })),
+    );
+  }
+
+  async function handleReadError(calendarId: string, error: unknown): Promise<void> {
+    const isDenied = hasFailureReason(error, 'permissionDenied');
+    if (!isDenied || (await verifyMembership(context, calendarId))) throw error;
+  }
+
+  function stopEventListener(calendarId: string): void {
+    eventListeners.get(calendarId)?.();
+    eventListeners.delete(calendarId);
+  }
+
+  async function pullCalendar(calendarId: string): Promise<void> {
+    stopEventListener(calendarId);
+    const readTime = getServerTime();
+    await remote.pullEvents(calendarId, getCursor(calendarId) ?? 0, storeEvents);
+    await storeCursor(calendarId, readTime);
+    pulledIds.add(calendarId);
+  }
+
+  function startEventListener(calendarId: string): void {
+    if (eventListeners.has(calendarId)) return;
+    const unsubscribe = remote.subscribeToEvents(calendarId, getCursor(calendarId) ?? 0, {
+      onValue({ documents, isCurrent }) {
+        const readTime = getServerTime();
+        queueUpdate(async () => {
+          await storeEvents(documents);
+          if (isCurrent && isPulled(calendarId)) await storeCursor(calendarId, readTime);
+        });
+      },
+      onError: (error) => queueUpdate(() => handleReadError(calendarId, error)),
+    });
+    eventListeners.set(calendarId, unsubscribe);
+  }
+
+  function setListening(shouldListen: boolean): void {
+    for (const calendarId of pulledIds) {
+      if (shouldListen && isPulled(calendarId)) startEventListener(calendarId);
+      else stopEventListener(calendarId);
+    }
+    if (shouldListen) {
+      calendarListener ??= remote.subscribeToCalendars({
+        onValue: (documents) => queueUpdate(() => storeCalendarList(context, documents)),
+        onError: (error) => queueUpdate(() => Promise.reject(error)),
+      });
+    } else {
+      calendarListener?.();
+      calendarListener = undefined;
+    }
+  }
+
+  return {
+    ...context,
+    getServerTime,
+    storeEvents,
+    hasUpdates: () => updates.length + listUnpulledIds().length > 0,
+    async pullUpdates() {
+      for (const applyUpdate of updates.splice(0)) await applyUpdate();
+      for (const calendarId of listUnpulledIds()) {
+        await pullCalendar(calendarId).catch((error) => handleReadError(calendarId, error));
+      }
+    },
+    setListening,
+  };
+}

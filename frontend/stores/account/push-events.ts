@@ -1,0 +1,96 @@
+import { isRegistered } from '@/domain/sync/calendar-changes';
+import { toStoredEvent } from '@/domain/sync/merge';
+import {
+  buildBatches,
+  clampFutureStamps,
+  type EventGroup,
+  listCalendarIds,
+  listReadyGroups,
+} from '@/domain/sync/outbox';
+import { isPending, type StoredEvent } from '@/domain/sync/stored-event';
+import { t } from '@/locales/i18n';
+import { isPermitted } from '@/services/account-error';
+
+import { listAccountCalendars } from './calendar-writes';
+import type { Connection } from './connection';
+import { addUnsavedChanges } from './event-writes';
+import type { Replica } from './replica';
+import { verifyMembership } from './server-writes';
+
+/** A group waits for its calendars' registration and for the end of an Undo period. */
+export function listPushableGroups(replica: Replica): EventGroup[] {
+  const calendars = listAccountCalendars(replica).filter(
+    ({ pendingChange }) => pendingChange?.removal !== 'delete',
+  );
+  const isRegisteredById = new Map(
+    calendars.map((calendar) => [calendar.id, isRegistered(calendar)]),
+  );
+  const holds = replica.undoHolds.getState();
+  return listReadyGroups(
+    replica.events
+      .listRecords()
+      .filter((event) => isRegisteredById.has(event.calendarId) && isPending(event)),
+    ({ id, calendarId }) =>
+      isRegisteredById.get(calendarId) === true && !holds.some((hold) => hold.has(id)),
+  );
+}
+
+function isUnchanged(replica: Replica, group: EventGroup): boolean {
+  return group.every((event) => replica.events.findRecord(event.id) === event);
+}
+
+/** Resolves with false if the security rules refuse the transaction. */
+function sendEvents({ remote, storeEvents }: Connection, events: StoredEvent[]): Promise<boolean> {
+  return isPermitted(remote.pushEvents(events).then(storeEvents));
+}
+
+/** Keeps the content of a refused group in "Not saved", and restores the server's copies. */
+async function rejectGroup(connection: Connection, group: EventGroup): Promise<void> {
+  const { uid, replica, remote } = connection;
+  const documents = await Promise.all(
+    group.map(({ calendarId, id }) => remote.readEvent(calendarId, id)),
+  );
+  const serverEvents = documents.flatMap((document) =>
+    document && !document.deleted ? toStoredEvent(document) : [],
+  );
+  const isCreator = serverEvents.every(({ createdByUid }) => createdByUid === uid);
+  await connection.runExclusive(async () => {
+    if (!isUnchanged(replica, group)) return;
+    if (group.every(({ deleted }) => deleted)) {
+      replica.showNotice(t('sync.notices.deletionRefused', { title: group[0].title }));
+    }
+    await addUnsavedChanges(replica, group, isCreator ? 'refused' : 'notCreator');
+    await replica.events.write(() => ({
+      upserts: serverEvents,
+      removedIds: group
+        .map(({ id }) => id)
+        .filter((id) => !serverEvents.some((event) => event.id === id)),
+    }));
+  });
+}
+
+async function pushBatch(connection: Connection, batch: EventGroup[]): Promise<void> {
+  // A group that was edited during an earlier batch is left to the next cycle.
+  const groups = batch.filter((group) => isUnchanged(connection.replica, group));
+  if (groups.length === 0 || (await sendEvents(connection, groups.flat()))) return;
+
+  for (const calendarId of listCalendarIds(groups.flat())) {
+    await verifyMembership(connection, calendarId);
+  }
+  for (const group of groups) {
+    if (!isUnchanged(connection.replica, group)) continue;
+    if (!(await sendEvents(connection, group))) await rejectGroup(connection, group);
+  }
+}
+
+export async function pushEvents(connection: Connection): Promise<void> {
+  const { replica } = connection;
+  const batches = await connection.runExclusive(async () => {
+    // Stored before it is sent, so that a retry after a lost acknowledgement has the same stamp.
+    await replica.events.write(() => ({
+      upserts: clampFutureStamps(listPushableGroups(replica).flat(), connection.getServerTime()),
+    }));
+    return buildBatches(listPushableGroups(replica));
+  });
+  for (const batch of batches) await pushBatch(connection, batch);
+}
