@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 
 import { AppRoot } from '@/app/app-root';
+import { registerAndroidWidgetTask } from '@/services/device/android-widgets';
 import { createDeviceServices } from '@/services/device/services';
 
 const services = createDeviceServices();
@@ -11,3 +12,4 @@ function App(): ReactNode {
 }
 
 registerRootComponent(App);
+registerAndroidWidgetTask();

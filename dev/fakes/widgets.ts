@@ -1,5 +1,18 @@
+import type { WidgetData } from '@/domain/widgets/widget-data';
 import type { WidgetService } from '@/services/widgets';
 
-export function createFakeWidgets(): WidgetService {
-  return {};
+interface FakeWidgets extends WidgetService {
+  /** The most recently published data. */
+  data: WidgetData | null;
+}
+
+export function createFakeWidgets(): FakeWidgets {
+  const widgets: FakeWidgets = {
+    platform: 'ios',
+    data: null,
+    async publish(data) {
+      widgets.data = data;
+    },
+  };
+  return widgets;
 }

@@ -1,5 +1,1 @@
-import type { WidgetService } from '@/services/widgets';
-
-export function createPreviewWidgets(): WidgetService {
-  return {};
-}
+export { createFakeWidgets as createPreviewWidgets } from '../fakes/widgets';
