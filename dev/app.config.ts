@@ -2,12 +2,14 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
-import productionConfig from '../frontend/app.config';
+import { createAppConfig } from '../frontend/app.config';
+
+const appConfig = createAppConfig('../frontend');
 
 const config: ExpoConfig = {
-  ...productionConfig,
+  ...appConfig,
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: productionConfig.icon },
+  web: { favicon: appConfig.icon },
 };
 
 export default config;
