@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '@/services/services';
 
+import { FakeAppleButton } from '../fakes/apple-button';
 import { createFakeStorage, createMemoryStorage } from '../fakes/storage';
 import { createFakeClock, createFakeSystem, type FakeSystemOptions } from '../fakes/system';
 import type { Seed } from '../sample-data/seed-storage';
@@ -37,6 +38,7 @@ export function createPreviewServices(options: PreviewOptions): Services {
     ),
     system,
     createId: randomUUID,
+    AppleButton: FakeAppleButton,
     DateTimePicker: PreviewDateTimePicker,
     notifications: createPreviewNotifications(),
     account: createPreviewAccountServices(),

@@ -5,6 +5,7 @@ import { AppRoot } from '@/app/app-root';
 import { buildWallTime, getDatePart, getTimePart } from '@/domain/dates/wall-time';
 
 import { createFakeAccountServices } from '../fakes/account';
+import { FakeAppleButton } from '../fakes/apple-button';
 import { createFakeFileServices } from '../fakes/files';
 import { createFakeNotifications } from '../fakes/notifications';
 import { createFakeCoreServices } from '../fakes/services';
@@ -27,6 +28,7 @@ function FakeDateTimePicker({ mode, value, onConfirm }) {
 export function createTestServices(options = {}) {
   return {
     ...createFakeCoreServices(options),
+    AppleButton: FakeAppleButton,
     DateTimePicker: FakeDateTimePicker,
     notifications: createFakeNotifications(),
     account: createFakeAccountServices(),

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { AccountServices } from './account';
+import type { AppleButtonProps } from './apple-button';
 import type { DateTimePickerProps } from './date-time-picker';
 import type { FileServices } from './files';
 import type { NotificationService } from './notifications';
@@ -18,6 +19,7 @@ export interface CoreServices {
 
 /** Everything that the app needs from outside. An entry point passes it to `AppRoot`. */
 export interface Services extends CoreServices {
+  AppleButton: ComponentType<AppleButtonProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   notifications: NotificationService;
   account: AccountServices;

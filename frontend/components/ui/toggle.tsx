@@ -18,7 +18,8 @@ export function Toggle({ label, value, onChange, disabled }: ToggleProps): React
     palette.colorScheme === 'dark' ? applyOpacity(palette.link, 0.7) : palette.primary;
   return (
     <Switch
-      aria-label={label}
+      accessible
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       disabled={disabled}

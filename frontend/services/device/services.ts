@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '../services';
 import { createDeviceAccountServices } from './account';
+import { DeviceAppleButton } from './apple-button';
 import { DeviceDateTimePicker } from './date-time-picker';
 import { createDeviceFileServices } from './files';
 import { createDeviceNotifications } from './notifications';
@@ -15,6 +16,7 @@ export function createDeviceServices(): Services {
     clock: deviceClock,
     system: createDeviceSystem(),
     createId: randomUUID,
+    AppleButton: DeviceAppleButton,
     DateTimePicker: DeviceDateTimePicker,
     notifications: createDeviceNotifications(),
     account: createDeviceAccountServices(),
