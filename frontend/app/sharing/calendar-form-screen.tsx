@@ -1,26 +1,32 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type CalendarContent, calendarContentSchema } from '@nofri/contracts/calendar';
-import type { ReactNode } from 'react';
-import { useController, useForm, useFormState } from 'react-hook-form';
 import { LIMITS } from '@nofri/contracts/limits';
+import { type ReactNode, useState } from 'react';
+import { useController, useForm, useFormState } from 'react-hook-form';
 
 import { ColorPicker } from '@/components/calendars/color-picker';
 import { NameField } from '@/components/calendars/name-field';
 import { Card } from '@/components/ui/card';
 import { FormHeader } from '@/components/ui/headers';
+import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
+import { Toggle } from '@/components/ui/toggle';
 import { useAppStore } from '@/context/runtime';
 import { suggestCalendarColor } from '@/domain/calendars/suggest-color';
+import { useRequireAccount } from '@/hooks/use-account';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useOverlay } from '@/hooks/use-overlay';
+import { useRequest } from '@/hooks/use-request';
 import { t } from '@/locales/i18n';
+import { captureResult } from '@/stores/account/result';
 
 import type { ScreenProps } from '../stack';
 
-export function CalendarFormScreen({ route }: ScreenProps<'CalendarForm'>): ReactNode {
+export function CalendarFormScreen({ navigation, route }: ScreenProps<'CalendarForm'>): ReactNode {
   const { calendarId } = route.params;
   const { calendars, createCalendar, updateCalendar } = useAppStore('calendars', (state) => state);
-  const { showSaveError } = useOverlay();
+  const requireAccount = useRequireAccount();
+  const { isBusy, runRequest } = useRequest('toast');
+  const [shouldShare, setShouldShare] = useState(false);
   const calendar = calendars.find(({ id }) => id === calendarId);
   const { control, handleSubmit } = useForm<CalendarContent>({
     defaultValues: {
@@ -30,20 +36,28 @@ export function CalendarFormScreen({ route }: ScreenProps<'CalendarForm'>): Reac
     resolver: zodResolver(calendarContentSchema),
     mode: 'onChange',
   });
-  const { isDirty, isSubmitting } = useFormState({ control });
   const { value: color, onChange: setColor } = useController({ control, name: 'color' }).field;
-  const closeForm = useDiscardGuard(isDirty);
+  const closeForm = useDiscardGuard(useFormState({ control }).isDirty);
 
-  const submitForm = handleSubmit((content) =>
-    (calendarId ? updateCalendar(calendarId, content) : createCalendar(content)).then(
-      closeForm,
-      showSaveError,
-    ),
+  async function saveCalendar(content: CalendarContent): Promise<void> {
+    if (calendarId) return updateCalendar(calendarId, content).then(closeForm);
+    if (shouldShare && !(await requireAccount())) return;
+    const { id } = await createCalendar(content);
+    closeForm();
+    if (shouldShare) navigation.navigate('CalendarSettings', { calendarId: id, shouldShare });
+  }
+
+  const header = (
+    <FormHeader
+      title={t(calendarId ? 'calendars.form.edit' : 'calendars.form.new')}
+      isSaving={isBusy}
+      onSave={handleSubmit((content) =>
+        runRequest(() => captureResult(() => saveCalendar(content))),
+      )}
+    />
   );
-
-  const title = t(calendarId ? 'calendars.form.edit' : 'calendars.form.new');
   return (
-    <Screen header={<FormHeader title={title} isSaving={isSubmitting} onSave={submitForm} />}>
+    <Screen header={header}>
       <Card>
         <NameField
           autoFocus
@@ -55,6 +69,22 @@ export function CalendarFormScreen({ route }: ScreenProps<'CalendarForm'>): Reac
         />
         <ColorPicker value={color} onChange={setColor} />
       </Card>
+      {!calendarId && (
+        <Card>
+          <ListRow
+            icon="people-outline"
+            title={t('calendars.form.shared')}
+            subtitle={t('sharing.share.hint')}
+            trailing={
+              <Toggle
+                label={t('calendars.form.shared')}
+                value={shouldShare}
+                onChange={setShouldShare}
+              />
+            }
+          />
+        </Card>
+      )}
     </Screen>
   );
 }

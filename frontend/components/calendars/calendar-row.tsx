@@ -6,8 +6,9 @@ import { ColorDot } from '@/components/ui/color-dot';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Touchable } from '@/components/ui/touchable';
+import { useAppStore } from '@/context/runtime';
 import type { CalendarRecord } from '@/domain/calendars/calendar-record';
-import { t } from '@/locales/i18n';
+import { describeCalendar } from '@/domain/sharing/status-text';
 
 import { VisibilityToggle } from './visibility-toggle';
 
@@ -15,13 +16,14 @@ const CHEVRON_HIT_SLOP = 12;
 
 export function CalendarRow({ calendar }: { calendar: CalendarRecord }): ReactNode {
   const navigation = useNavigation();
+  const pendingCount = useAppStore('sync', (state) => state.pendingCounts[calendar.id] ?? 0);
   const openSettings = (): void =>
     navigation.navigate('CalendarSettings', { calendarId: calendar.id });
   return (
     <ListRow
       leading={<ColorDot color={calendar.color} />}
       title={calendar.name}
-      subtitle={t(`calendars.kind.${calendar.kind}`)}
+      subtitle={describeCalendar(calendar, pendingCount)}
       onPress={openSettings}
       trailing={
         <View style={styles.controls}>

@@ -14,10 +14,9 @@ const COLOR_NAMES = Object.keys(CALENDAR_COLORS) as (keyof typeof CALENDAR_COLOR
 interface ColorPickerProps {
   value: string;
   onChange: (color: string) => void;
-  disabled?: boolean;
 }
 
-export function ColorPicker({ value, onChange, disabled }: ColorPickerProps): ReactNode {
+export function ColorPicker({ value, onChange }: ColorPickerProps): ReactNode {
   const rowCount = useCardWidth() >= COLOR_NAMES.length * TOUCH_TARGET ? 1 : 2;
   const width = `${(100 * rowCount) / COLOR_NAMES.length}%` as const;
   return (
@@ -30,7 +29,6 @@ export function ColorPicker({ value, onChange, disabled }: ColorPickerProps): Re
             role="radio"
             aria-label={t(`calendars.colors.${name}`)}
             aria-checked={color === value}
-            disabled={disabled}
             onPress={() => onChange(color)}
             style={[styles.target, { width }]}
           >

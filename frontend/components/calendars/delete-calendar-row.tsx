@@ -1,32 +1,38 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui/list-row';
-import { useStores } from '@/context/runtime';
+import { useAppStore } from '@/context/runtime';
 import type { CalendarRecord } from '@/domain/calendars/calendar-record';
+import { useEventCount } from '@/hooks/use-event-count';
 import { useOverlay } from '@/hooks/use-overlay';
 import { t } from '@/locales/i18n';
 
-export function DeleteCalendarRow({ calendar }: { calendar: CalendarRecord }): ReactNode {
-  const navigation = useNavigation();
-  const { calendars, events } = useStores();
-  const { requestConfirmation, showToast, showSaveError } = useOverlay();
-  const { id, name } = calendar;
+function describeDeletionScope({ kind, memberUids }: CalendarRecord): string | null {
+  if (kind === 'local') return null;
+  const count = memberUids.length;
+  return count > 1 ? t('calendars.delete.shared', { count }) : t('calendars.delete.synced');
+}
 
-  async function deleteCalendar(): Promise<void> {
-    const count = events.getState().events.filter(({ calendarId }) => calendarId === id).length;
-    const isLast = calendars.getState().calendars.length === 1;
+export function DeleteCalendarRow({ calendar }: { calendar: CalendarRecord }): ReactNode {
+  const { id, name } = calendar;
+  const { calendars, deleteCalendar } = useAppStore('calendars', (state) => state);
+  const { requestConfirmation, showToast, showSaveError } = useOverlay();
+  const eventCount = useEventCount(id);
+
+  async function confirmDeletion(): Promise<void> {
+    const sentences = [
+      describeDeletionScope(calendar),
+      t('calendars.delete.events', { count: eventCount }),
+      calendars.length === 1 && t('calendars.delete.last'),
+    ];
     const isConfirmed = await requestConfirmation({
       title: t('calendars.delete.title', { name }),
-      message: [t('calendars.delete.events', { count }), isLast && t('calendars.delete.last')]
-        .filter(Boolean)
-        .join(' '),
+      message: sentences.filter(Boolean).join(' '),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    navigation.goBack();
-    await calendars.getState().deleteCalendar(id);
+    await deleteCalendar(id);
     showToast({ message: t('calendars.delete.done', { name }) });
   }
 
@@ -35,7 +41,7 @@ export function DeleteCalendarRow({ calendar }: { calendar: CalendarRecord }): R
       isDestructive
       icon="trash-outline"
       title={t('calendars.delete.action')}
-      onPress={() => deleteCalendar().catch(showSaveError)}
+      onPress={() => confirmDeletion().catch(showSaveError)}
     />
   );
 }

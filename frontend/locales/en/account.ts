@@ -1,1 +1,122 @@
-export const account = {} as const;
+export const account = {
+  title: 'Account',
+  notNow: 'Not now',
+  continue: 'Continue',
+  signIn: {
+    action: 'Sign in',
+    hint: 'Only needed to sync and share',
+    title: 'Sign in to Nofri',
+    message:
+      'Sync your calendars and share them with family. Your practices never leave this phone.',
+    google: 'Continue with Google',
+    or: 'or',
+    progress: 'Signing in…',
+  },
+  unavailable: {
+    hint: 'Unavailable in this version of Nofri',
+    title: 'Sign-in is unavailable',
+    message:
+      'This version of Nofri can’t sync or share. Everything else works, and your calendars stay on this phone.',
+  },
+  email: {
+    label: 'Email address',
+    submit: 'Email me a code',
+    required: 'Enter your email address.',
+    invalid: 'Enter an address like name@example.com.',
+  },
+  emailCode: {
+    title: 'Check your email',
+    message: 'We sent a code to {{email}}. It works for 10 minutes.',
+    label: 'Sign-in code',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way. The earlier one no longer works.',
+    changeAddress: 'Change address',
+  },
+  code: {
+    paste: 'Paste',
+    nothingToPaste: 'There’s no code to paste. Copy it first, or type it.',
+    required: 'Enter the code.',
+    invalid: 'A code has 8 letters and digits, and never O, I, 0 or 1.',
+  },
+  displayName: {
+    title: 'What should we call you?',
+    message: 'Members of your shared calendars see this name, and never your email address.',
+    label: 'Display name',
+    missing: 'Not chosen',
+  },
+  upload: {
+    title: 'Sync your calendars?',
+    message:
+      'Choose which to upload to your account. The others stay on this phone only, and you can upload them later.',
+    eventCount_zero: 'No events',
+    eventCount_one: '{{count}} event',
+    eventCount_other: '{{count, number}} events',
+    submit_zero: 'Continue without uploading',
+    submit_one: 'Upload {{count}} calendar',
+    submit_other: 'Upload {{count}} calendars',
+    running: {
+      title: 'Uploading',
+      message: 'You don’t have to wait. If you close Nofri, the upload carries on next time.',
+    },
+    finished: { title: 'Uploaded', message: 'Sign in on another device to see your events there.' },
+    label: 'Uploading {{name}}',
+    progress_zero: 'Uploading',
+    progress_one: '{{uploadedCount}} of {{count}} event uploaded',
+    progress_other: '{{uploadedCount, number}} of {{count, number}} events uploaded',
+    paused: 'Waiting for a connection',
+  },
+  sync: {
+    label: 'Last sync',
+    action: 'Sync now',
+    never: 'Not synced yet',
+    justNow: 'Synced just now',
+    ago: 'Synced {{duration}} ago',
+    status: {
+      syncing: 'Syncing…',
+      offline: 'Offline',
+      failed: 'Couldn’t sync',
+      signInRequired: 'Sync paused',
+    },
+    pendingCount_one: '{{count}} change pending',
+    pendingCount_other: '{{count, number}} changes pending',
+  },
+  expired: {
+    title: 'Sign in again to keep syncing',
+    message: 'Your changes are safe on this phone until then.',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message:
+      'Your synced and shared calendars will leave this phone until you sign in again. Your other calendars and your practices stay.',
+    pendingTitle_one: '{{count}} change hasn’t synced yet',
+    pendingTitle_other: '{{count, number}} changes haven’t synced yet',
+    pendingMessage:
+      'If you sign out now, your synced and shared calendars leave this phone. What hasn’t synced is kept here, hidden, and sent when you next sign in to this account.',
+    pendingConfirm: 'Keep changes and sign out',
+    cancel: 'Stay signed in',
+  },
+  delete: {
+    action: 'Delete account',
+    consequences: 'What happens',
+    profile: 'Your account and your synced calendars are deleted from every device.',
+    membership: 'You leave your shared calendars. Events you added stay there, with your name.',
+    ownership:
+      'A shared calendar you own passes to the member who joined first, or is deleted if there is none.',
+    local: 'Your practices, and calendars that are only on this phone, stay.',
+    keepCopy: 'Keep a copy on this phone',
+    keepCopyHint: 'Of your synced and shared calendars',
+    submit: 'Delete my account',
+    title: 'Delete your account?',
+    withCopy: 'A copy of its calendars will stay on this phone. This can’t be undone.',
+    withoutCopy: 'No copy of its calendars will be kept. This can’t be undone.',
+    done: 'Your account has been deleted',
+  },
+  advice: {
+    alreadyMember: 'You’ll find this calendar under Shared.',
+    calendarFull: 'A calendar holds 50 members. Ask its owner to make room.',
+    codeExpired: 'Ask the calendar’s owner for a new code.',
+    codeNotFound: 'Check the code, or ask the calendar’s owner for a new one.',
+    tooManyAttempts: 'Wait an hour, then try again.',
+  },
+} as const;

@@ -1,1 +1,124 @@
-export const sharing = {} as const;
+export const sharing = {
+  upload: {
+    action: 'Sync across my devices',
+    hint: 'Upload it to your account',
+    title: 'Sync “{{name}}”?',
+    message:
+      'It will move to your account and show wherever you’re signed in. Only you can see it.',
+    confirm: 'Upload',
+  },
+  share: {
+    action: 'Share this calendar',
+    hint: 'Invite family with a code',
+    title: 'Share “{{name}}”?',
+    message_zero: 'It will move to your account. Everyone you invite can see and add events.',
+    message_one:
+      'It will move to your account. Everyone you invite can see its {{count}} event and add their own.',
+    message_other:
+      'It will move to your account. Everyone you invite can see its {{count, number}} events and add their own.',
+    confirm: 'Share calendar',
+  },
+  notify: 'Tell me about new events',
+  pushStatus: {
+    unavailable: 'This version of Nofri can’t receive them',
+    failed: 'Nofri couldn’t check this, and will try again',
+  },
+  invite: {
+    title: 'Invite',
+    codeLabel: 'Invite code {{characters}}',
+    qrLabel: 'QR code of the invite',
+    expiry: 'Expires in {{duration}}',
+    share: 'Share',
+    message: 'Join “{{name}}” in Nofri with the code {{code}}, or open {{link}}',
+    shareFailed: 'The invite couldn’t be shared. Copy the code instead.',
+    copy: 'Copy',
+    copied: 'Code copied',
+    copyFailed: 'The code couldn’t be copied. Share it instead.',
+    issue: 'New code',
+    replace: {
+      title: 'Replace this code?',
+      message: 'It will stop working. Members who have joined stay.',
+      confirm: 'Replace code',
+    },
+    revoke: {
+      action: 'Revoke',
+      title: 'Revoke this code?',
+      message: 'Nobody can join until you make a new code. Members who have joined stay.',
+      confirm: 'Revoke code',
+    },
+    none: { title: 'No invite code', message: 'Make one to invite someone. It works for 7 days.' },
+    expired: { title: 'The code has expired', message: 'Make a new one to invite someone.' },
+    offline: { title: 'You’re offline', message: 'Connect to see or make an invite code.' },
+    full: { title: 'This calendar is full', message: 'Remove a member to make room for another.' },
+  },
+  join: {
+    action: 'Join by code',
+    byCode: {
+      title: 'Join a calendar',
+      message:
+        'Enter the code from the calendar’s owner, or scan their QR code with your phone’s camera.',
+    },
+    byLink: {
+      title: 'Join this calendar?',
+      message:
+        'You’ve opened an invite. If you join, the calendar’s members will see your name and the events you add to it.',
+    },
+    label: 'Invite code',
+    submit: 'Join',
+    done: 'You’ve joined the calendar',
+  },
+  members: {
+    title: 'Members · {{count}} of {{max}}',
+    self: '{{name}} (you)',
+    owner: 'Owner',
+    showAll: 'Show all {{count}} members',
+    remove: 'Remove {{name}}',
+    removeTitle: 'Remove {{name}}?',
+    removeMessage:
+      'They joined on {{date}}. The events they added stay, and the invite code will stop working.',
+    removeConfirm: 'Remove member',
+    removed: '{{name}} was removed',
+  },
+  leave: {
+    action: 'Leave calendar',
+    title: 'Leave “{{name}}”?',
+    message: 'The events you added stay for its members. You’ll need an invite to come back.',
+    successor: '{{name}} will become its owner.',
+    confirm: 'Leave',
+    done: 'You left “{{name}}”',
+  },
+  event: {
+    title: 'Event',
+    addedBySelf: 'Added by you',
+    assignedTo: 'Assigned to {{names}}',
+    pending: 'Pending',
+    readOnly: 'Only the person who added an event can change it.',
+    assignedReminders: 'For whoever added it and those assigned',
+    remove: 'Remove event',
+    removeTitle: 'Remove “{{title}}”?',
+    removeMessage: 'It will be removed for every member. This can’t be undone.',
+    removeSeriesMessage:
+      'It will be removed, with all its repeats, for every member. This can’t be undone.',
+    removeConfirm: 'Remove',
+    removed: 'Event removed',
+  },
+  unsaved: {
+    title: 'Not saved',
+    subtitle: 'Kept on this phone until you decide',
+    count_one: '{{count}} change didn’t reach its calendar.',
+    count_other: '{{count, number}} changes didn’t reach their calendars.',
+    review: 'Review',
+    copy: 'Copy to my calendar',
+    copyAll: 'Copy all to my calendar',
+    copied: 'Copied to {{names}}',
+    discard: 'Discard',
+    discardAll: 'Discard all',
+    discardTitle_one: 'Discard “{{title}}”?',
+    discardTitle_other: 'Discard all {{count, number}} changes?',
+    discardMessage: 'There is no other copy. This can’t be undone.',
+    empty: {
+      title: 'Nothing left here',
+      message: 'If a change can’t reach its calendar, it’s kept here for you.',
+    },
+  },
+} as const;

@@ -1,0 +1,12 @@
+import { useAppStore, useServices } from '@/context/runtime';
+import type { Instant } from '@/domain/dates/time-zone';
+import { MILLISECONDS_PER_MINUTE } from '@/domain/dates/wall-time';
+
+/** The start of the current minute. The device store's update each minute triggers the next read. */
+export function useCurrentInstant(): Instant {
+  const { clock } = useServices();
+  return useAppStore(
+    'device',
+    () => Math.floor(clock.getNow() / MILLISECONDS_PER_MINUTE) * MILLISECONDS_PER_MINUTE,
+  );
+}
