@@ -44,7 +44,7 @@ export function CodeForm({
   onEdit,
   onSubmit,
 }: CodeFormProps): ReactNode {
-  const { control, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, setError, clearErrors } = useForm({
     defaultValues: { code: extractCode(initialCode) ?? initialCode },
     resolver: zodResolver(formSchema),
   });
@@ -57,6 +57,7 @@ export function CodeForm({
   // A pasted message or link is reduced to its code. Typed text is left alone, to keep the caret.
   function changeText(text: string): void {
     const code = extractCode(text);
+    clearErrors();
     onChange(code && text.length > code.length ? code : text);
     onEdit();
   }

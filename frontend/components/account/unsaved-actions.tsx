@@ -40,7 +40,7 @@ export function UnsavedActions({ changes }: { changes: readonly UnsavedChange[] 
     const isConfirmed = await requestConfirmation({
       title: t('sharing.unsaved.discardTitle', { count, title }),
       message: t('sharing.unsaved.discardMessage'),
-      confirmLabel: t('sharing.unsaved.discard'),
+      confirmLabel: t('sharing.unsaved.discardConfirm'),
       isDestructive: true,
     });
     if (isConfirmed)

@@ -116,6 +116,7 @@ export const sharing = {
     discardTitle_one: 'Discard “{{title}}”?',
     discardTitle_other: 'Discard all {{count, number}} changes?',
     discardMessage: 'There is no other copy. This can’t be undone.',
+    discardConfirm: 'Discard for good',
     empty: {
       title: 'Nothing left here',
       message: 'If a change can’t reach its calendar, it’s kept here for you.',
