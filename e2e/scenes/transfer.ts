@@ -56,8 +56,9 @@ async function suspendWrites(page, writeCount) {
   }, writeCount);
 }
 
-async function relaunchWithSnapshot(page) {
+async function reinstallWithSnapshot(page) {
   await page.addInitScript((text) => {
+    localStorage.clear();
     window.previewDocuments = { 'snapshot/calendar.json': text };
   }, formatBackup(SNAPSHOT));
   await page.reload();
@@ -76,6 +77,13 @@ export const scenes = [
       await openPreview(page, LONG_FILE_NAME, TRUNCATED_ICS_FILE);
       await tapControl(page, 'A new calendar', 'radio');
       await page.getByLabel('Calendar name').fill('');
+    },
+  },
+  {
+    name: 'import-skipped',
+    async open(page) {
+      await openPreview(page);
+      await tapControl(page, '2 more can’t be imported');
     },
   },
   {
@@ -117,11 +125,11 @@ export const scenes = [
       await tapControl(page, 'Save a backup');
     },
   },
-  { name: 'restore-offer', open: relaunchWithSnapshot },
+  { name: 'restore-offer', open: reinstallWithSnapshot },
   {
     name: 'restore-offer-discard',
     async open(page) {
-      await relaunchWithSnapshot(page);
+      await reinstallWithSnapshot(page);
       await tapControl(page, 'Dismiss');
     },
   },

@@ -12,10 +12,13 @@ import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { useServices } from '@/context/runtime';
+import { shortenText } from '@/domain/ics/text';
 import { useFileReader } from '@/hooks/use-file-reader';
 import { useImportForm } from '@/hooks/use-import-form';
 import { t } from '@/locales/i18n';
 import { type CalendarFile, readCalendarFile } from '@/stores/transfer/import-calendar';
+
+const MAX_FILE_NAME_LENGTH = 32;
 
 const SOURCE_APPS = [
   { name: 'google', icon: 'logo-google' },
@@ -25,7 +28,12 @@ const SOURCE_APPS = [
 
 function FileImport({ file }: { file: CalendarFile }): ReactNode {
   const form = useImportForm(file);
-  const header = <StackHeader title={t('transfer.import.title')} subtitle={file.fileName} />;
+  const header = (
+    <StackHeader
+      title={t('transfer.import.title')}
+      subtitle={shortenText(file.fileName, MAX_FILE_NAME_LENGTH)}
+    />
+  );
   if (form.fraction !== null) {
     return (
       <Screen header={header}>
@@ -85,7 +93,7 @@ export function ImportScreen(): ReactNode {
           <EmptyState
             icon="calendar-clear-outline"
             title={t('transfer.import.summary.emptyTitle')}
-            message={t('transfer.import.summary.emptyMessage', { fileName: file.fileName })}
+            message={t('transfer.import.summary.emptyMessage')}
           />
         </ReportList>
       </Screen>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/card';
 import { IconBadge } from '@/components/ui/icon-badge';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
+import { Sheet } from '@/components/ui/sheet';
 import { Toggle } from '@/components/ui/toggle';
 import { useAppStore } from '@/context/runtime';
 import { planImport } from '@/domain/ics/import-plan';
@@ -15,11 +16,35 @@ import type { CalendarFile } from '@/stores/transfer/import-calendar';
 
 import { CountRow } from './count-row';
 import { ImportDestination } from './import-destination';
+import { ReportList } from './report-list';
 
 interface ImportPreviewProps {
   header: ReactNode;
   file: CalendarFile;
   form: ImportForm;
+}
+
+function SkippedEventsRow({ file }: { file: CalendarFile }): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon="alert-circle-outline"
+        iconColor="feast"
+        title={t('transfer.import.skippedCount', { count: file.skippedEvents.length })}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <Sheet
+          isScrollable={false}
+          title={t('transfer.import.skippedTitle')}
+          onClose={() => setIsSheetOpen(false)}
+        >
+          <ReportList file={{ ...file, adjustedEvents: [] }} />
+        </Sheet>
+      )}
+    </>
+  );
 }
 
 export function ImportPreview({ header, file, form }: ImportPreviewProps): ReactNode {
@@ -50,14 +75,7 @@ export function ImportPreview({ header, file, form }: ImportPreviewProps): React
           subtitle={file.dateSpan ?? undefined}
         />
         {unchangedCount > 0 && <CountRow outcome="unchanged" count={unchangedCount} />}
-        {file.skippedEvents.length > 0 && (
-          <ListRow
-            icon="alert-circle-outline"
-            iconColor="feast"
-            title={t('transfer.import.skippedCount', { count: file.skippedEvents.length })}
-            subtitle={t('transfer.import.skippedNote')}
-          />
-        )}
+        {file.skippedEvents.length > 0 && <SkippedEventsRow file={file} />}
       </Card>
       <ImportDestination form={form} />
       {otherCalendarCount > 0 && (

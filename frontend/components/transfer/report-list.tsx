@@ -2,6 +2,7 @@ import { LIMITS } from '@nofri/contracts/limits';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
@@ -51,8 +52,9 @@ export function ReportList({
   children,
 }: {
   file: ParsedIcs;
-  children: ReactNode;
+  children?: ReactNode;
 }): ReactNode {
+  const paddingBottom = SCREEN_MARGIN + useSafeAreaInsets().bottom;
   return (
     <FlashList
       tabIndex={0}
@@ -63,13 +65,12 @@ export function ReportList({
       renderItem={renderItem}
       getItemType={(item) => typeof item}
       ListHeaderComponent={<>{children}</>}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
   heading: { paddingHorizontal: 4, paddingTop: 16 },
   report: { paddingTop: 6 },
 });
