@@ -3,10 +3,11 @@ import { type CalendarContent, calendarContentSchema } from '@nofri/contracts/ca
 import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 
-import { useStores } from '@/context/runtime';
+import { useAppStore, useStores } from '@/context/runtime';
 import { suggestCalendarColor } from '@/domain/calendars/suggest-color';
 import { suggestCalendarName } from '@/domain/ics/file-names';
 import { findPreviousCalendarId, type ImportOptions } from '@/domain/ics/import-plan';
+import { canEditEvent } from '@/domain/sync/permissions';
 import {
   type CalendarFile,
   importEvents,
@@ -31,6 +32,7 @@ export interface ImportForm {
 
 export function useImportForm(file: CalendarFile): ImportForm {
   const { calendars, events } = useStores();
+  const uid = useAppStore('session', (state) => state.account?.uid);
   const { showSaveError } = useOverlay();
   const { fraction, runWrite } = useWriteProgress();
   const [calendarId, setCalendarId] = useState(
@@ -50,7 +52,7 @@ export function useImportForm(file: CalendarFile): ImportForm {
   const options: ImportOptions = {
     calendarId,
     allowsCopies,
-    isEditable: (event) => event.createdByUid === null,
+    isEditable: (event) => canEditEvent(event, uid),
   };
 
   function startImport(newCalendar?: CalendarContent): void {

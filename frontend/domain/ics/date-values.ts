@@ -1,6 +1,12 @@
 import { buildIsoDate, type IsoDate } from '../dates/iso-date';
 import { convertWallTime } from '../dates/time-zone';
-import { buildWallTime, getDatePart, getTimePart, type WallTime } from '../dates/wall-time';
+import {
+  buildWallTime,
+  getDatePart,
+  getTimePart,
+  type TimeOfDay,
+  type WallTime,
+} from '../dates/wall-time';
 import { IcsEventError } from './problems';
 import type { IcsComponent, IcsProperty } from './properties';
 import type { ReadContext } from './read-context';
@@ -14,8 +20,7 @@ export interface DateValue {
   zone: string | null;
 }
 
-const DATE_TIME_PATTERN =
-  /^(\d{4})(0[1-9]|1[0-2])(0[1-9]|[12]\d|3[01])(?:T([01]\d|2[0-3])([0-5]\d)(?:\d\d)?)?(Z)?$/i;
+const DATE_TIME_PATTERN = /^\d{8}(?:T\d{4}(?:\d\d)?)?Z?$/;
 
 /** Apple dates a birthday of unknown year in 1604. The calendar repeats after 400 years. */
 const UNKNOWN_YEAR = '1604';
@@ -37,26 +42,43 @@ export function repairZoneParameter(property: IcsProperty): IcsProperty {
   };
 }
 
+function parseDatePart(value: string): IsoDate {
+  const year = value.startsWith(UNKNOWN_YEAR) ? UNKNOWN_YEAR_SUBSTITUTE : value.slice(0, 4);
+  const month = value.slice(4, 6);
+  const day = value.slice(6, 8);
+  const date = `${year}-${month}-${day}`;
+  const isInEveryYear = month >= '01' && month <= '12' && day >= '01' && day <= '28';
+  if (!isInEveryYear && buildIsoDate(Number(year), Number(month), Number(day)) !== date) {
+    throw new IcsEventError('invalidDate');
+  }
+  return date;
+}
+
+function parseTimePart(value: string): TimeOfDay {
+  const hour = value.slice(9, 11);
+  const minute = value.slice(11, 13);
+  if (hour > '23' || minute > '59') throw new IcsEventError('invalidDate');
+  return `${hour}:${minute}`;
+}
+
 /** A time in an unknown zone is reported for `component` and becomes floating. */
 export function parseDateValue(
   property: IcsProperty,
   component: IcsComponent,
   context: ReadContext,
 ): DateValue {
-  const { parameters, value } = repairZoneParameter(property);
-  const match = DATE_TIME_PATTERN.exec(value);
-  if (!match) throw new IcsEventError('invalidDate');
-  const [, writtenYear, month, day, hour, minute, utcSuffix] = match;
-  const year = writtenYear === UNKNOWN_YEAR ? UNKNOWN_YEAR_SUBSTITUTE : writtenYear;
-  const date = `${year}-${month}-${day}`;
-  if (day > '28' && buildIsoDate(Number(year), Number(month), Number(day)) !== date) {
-    throw new IcsEventError('invalidDate');
-  }
-  if (!hour) return { wallTime: buildWallTime(date, '00:00'), isDate: true, zone: null };
+  const { parameters, value: writtenValue } = repairZoneParameter(property);
+  const value = writtenValue.toUpperCase();
+  if (!DATE_TIME_PATTERN.test(value)) throw new IcsEventError('invalidDate');
+  const date = parseDatePart(value);
+  if (!value.includes('T'))
+    return { wallTime: buildWallTime(date, '00:00'), isDate: true, zone: null };
 
-  const wallTime = buildWallTime(date, `${hour}:${minute}`);
-  if (utcSuffix) return { wallTime, isDate: false, zone: 'UTC' };
-  const zone = parameters.tzid ? context.zones.resolveZone(parameters.tzid, Number(year)) : null;
+  const wallTime = buildWallTime(date, parseTimePart(value));
+  if (value.endsWith('Z')) return { wallTime, isDate: false, zone: 'UTC' };
+  const zone = parameters.tzid
+    ? context.zones.resolveZone(parameters.tzid, Number(date.slice(0, 4)))
+    : null;
   if (parameters.tzid && !zone) context.reportAdjustment(component, 'unknownZone');
   return { wallTime, isDate: false, zone };
 }

@@ -61,9 +61,14 @@ function listSeries(
   components: IcsComponent[],
   context: ReadContext,
 ): SeriesComponents[] {
+  if (components.length === 1 && !isOverride(components[0]))
+    return [{ uid, master: components[0], overrides: [] }];
+
   const overrides = components.filter(isOverride);
-  const revisions = components.filter((component) => !isOverride(component));
-  const masters = revisions.length > 1 ? selectMasters(revisions, context) : revisions;
+  const masters = selectMasters(
+    components.filter((component) => !isOverride(component)),
+    context,
+  );
   if (masters.length <= 1) return [{ uid, master: masters.at(0), overrides }];
 
   const recurringMaster = masters.find(({ lines }) => lines.has('RRULE')) ?? masters[0];

@@ -3,6 +3,7 @@ import { LIMITS } from '@nofri/contracts/limits';
 
 import { getDatePart } from '../dates/wall-time';
 import { groupItems } from '../group-items';
+import { listChangedFields, mergeExdates } from '../sync/event-fields';
 
 export interface ImportOptions {
   calendarId: string;
@@ -18,20 +19,6 @@ export interface ImportPlan {
   /** The number of the file's events that only other calendars hold. */
   otherCalendarCount: number;
 }
-
-const FILE_FIELDS = [
-  'title',
-  'allDay',
-  'start',
-  'end',
-  'tz',
-  'location',
-  'notes',
-  'reminders',
-  'rrule',
-  'exdates',
-  'cutoffDate',
-] as const;
 
 /** An exported event has its id as UID, so both `sourceUid` and `id` match. */
 function indexByUid(events: readonly EventRecord[]): Map<string | null, EventRecord> {
@@ -52,11 +39,11 @@ function isFileVersionLater(stored: EventRecord, imported: EventRecord): boolean
 
 /** An occurrence that either version deleted or moved stays out of the series. */
 function mergeExclusions(target: EventRecord, source: EventRecord): EventRecord {
-  const exdates = [...new Set([...target.exdates, ...source.exdates])];
+  const exdates = mergeExdates(target.exdates, source.exdates);
   const cutoffDates = [target.cutoffDate, source.cutoffDate].filter((date) => date !== null);
   return {
     ...target,
-    exdates: exdates.slice(0, LIMITS.exdateCount).sort(),
+    exdates: exdates.length <= LIMITS.exdateCount ? exdates : target.exdates,
     cutoffDate: cutoffDates.sort().at(0) ?? null,
   };
 }
@@ -77,9 +64,9 @@ function mergeEvent(stored: EventRecord, imported: EventRecord): EventRecord {
 }
 
 function hasChanges(stored: EventRecord, merged: EventRecord): boolean {
+  if (merged === stored) return false;
   return (
-    merged !== stored &&
-    FILE_FIELDS.some((field) => JSON.stringify(stored[field]) !== JSON.stringify(merged[field]))
+    merged.exdates.length > stored.exdates.length || listChangedFields(stored, merged).length > 0
   );
 }
 

@@ -38,6 +38,10 @@ const TEXT_DESIGN = {
 
 /** Throws when the parameters of `line` are malformed. */
 function parseProperty(line: string): IcsProperty {
+  // Most lines have neither parameters nor escapes.
+  if (!line.includes(';') && !line.includes('\\')) {
+    return { parameters: {}, value: line.slice(line.indexOf(':') + 1).trim() };
+  }
   const jcalProperty = ICAL.parse.property(line, TEXT_DESIGN);
   return { parameters: jcalProperty[1], value: jcalProperty[3].trim() };
 }
@@ -57,7 +61,8 @@ export function findProperty(component: IcsComponent, name: string): IcsProperty
 
 /** Returns '' when the property is absent. */
 export function readValue(component: IcsComponent, name: string): string {
-  return findProperty(component, name)?.value ?? '';
+  const lines = component.lines.get(name);
+  return lines ? parseProperty(lines[0]).value : '';
 }
 
 /** Returns '' when the property is absent or malformed. For values that an event can do without. */

@@ -11,15 +11,19 @@ import { localizeSchedule } from './read-schedule';
 import { readText } from './read-text';
 import { hashText, shortenText } from './text';
 
+const UNIX_EPOCH = new Date(0).toISOString();
+
 /**
  * Reads LAST-MODIFIED. Without a past one the result is the Unix epoch, so that every edit in the
  * app is later. DTSTAMP is no substitute: Google and Outlook set it to the time of the export.
  */
 function readUpdatedAt(component: IcsComponent, now: string): string {
   const value = readOptionalValue(component, 'LAST-MODIFIED');
+  if (!value) return UNIX_EPOCH;
   const time = `${value.slice(9, 11)}:${value.slice(11, 13)}:${value.slice(13, 15)}`;
-  const instant = Date.parse(`${toIsoDate(value)}T${time}Z`);
-  return new Date(instant > 0 && instant <= Date.parse(now) ? instant : 0).toISOString();
+  // toJSON() returns null for an invalid date.
+  const updatedAt = new Date(`${toIsoDate(value)}T${time}Z`).toJSON() ?? UNIX_EPOCH;
+  return updatedAt > UNIX_EPOCH && updatedAt <= now ? updatedAt : UNIX_EPOCH;
 }
 
 function limitSourceUid(sourceUid: string): string {

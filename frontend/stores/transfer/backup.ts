@@ -17,7 +17,7 @@ import type { CoreStores } from '../core-stores';
 import { type ProgressListener, runStepsAsync } from './run-steps-async';
 import { writeEvents } from './write-events';
 
-/** Above what the app's storage holds. A larger file, such as a video, is refused unread. */
+/** Enough for about 200,000 events. A larger file, such as a video, is refused unread. */
 const MAX_BACKUP_BYTES = 128 * 1024 * 1024;
 
 function readCalendarData({ calendars, events, settings }: CoreStores): CalendarData {
@@ -50,7 +50,9 @@ export async function restoreCalendarData(
   backup: CalendarData,
   onProgress: ProgressListener,
 ): Promise<RestorePlan> {
-  const plan = planRestore(backup, readCalendarData(stores));
+  // Includes a signed-out account's calendars, whose unsent edits a restore must not replace.
+  const calendars = stores.replica.getState().calendars.listRecords();
+  const plan = planRestore(backup, { ...readCalendarData(stores), calendars });
   // Settings come first: their merge depends on which calendars the phone had before the restore.
   if (plan.settings) await stores.settings.getState().updateSettings(plan.settings);
   await stores.calendars.getState().restoreCalendars(plan.calendars);

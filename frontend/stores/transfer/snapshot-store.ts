@@ -8,6 +8,7 @@ import {
 } from '@/domain/backup/backup-file';
 import type { Services } from '@/services/services';
 
+import { createSerialQueue } from '../account/serial-queue';
 import type { CoreStores } from '../core-stores';
 import type { CollectionFormat } from '../storage/shard';
 import { captureBackup } from './backup';
@@ -58,7 +59,7 @@ export async function loadSnapshotStore(
   core: CoreStores,
 ): Promise<SnapshotStore> {
   const collection = await core.database.getState().openCollection(OWNERSHIP_FORMAT);
-  let lastOperation = Promise.resolve();
+  const runExclusive = createSerialQueue();
 
   function recordOwnership(): Promise<void> {
     const { unreadableValueCount } = core.database.getState();
@@ -88,11 +89,10 @@ export async function loadSnapshotStore(
 
   /** Operations run one at a time, so that an earlier snapshot cannot replace a later one. */
   function enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    lastOperation = lastOperation.then(operation).then(
+    return runExclusive(operation).then(
       () => store.setState({ hasFailed: false }),
       () => store.setState({ hasFailed: true }),
     );
-    return lastOperation;
   }
 
   async function endOffer(): Promise<void> {

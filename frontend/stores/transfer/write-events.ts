@@ -26,7 +26,12 @@ export async function writeEvents(
   records: readonly EventRecord[],
   onProgress: ProgressListener,
 ): Promise<void> {
-  const batches = listBatches(records);
+  const { findEvent } = events.getState();
+  // The store reads new and existing records in one write as the two halves of a split series.
+  const batches = [
+    ...listBatches(records.filter(({ id }) => !findEvent(id))),
+    ...listBatches(records.filter(({ id }) => findEvent(id))),
+  ];
   for (const [index, upserts] of batches.entries()) {
     await events.getState().applyChanges({ upserts, removedIds: [] });
     onProgress((index + 1) / batches.length);
