@@ -1,9 +1,11 @@
+import { createFakeAccountServices } from '@nofri/dev/fakes/account';
 import { createFakeNotifications } from '@nofri/dev/fakes/notifications';
 import { createFakeCoreServices } from '@nofri/dev/fakes/services';
 import { buildCalendar, buildEvent } from '@nofri/dev/sample-data/builders';
 import { buildPractice } from '@nofri/dev/sample-data/practices';
 import { seedStorage } from '@nofri/dev/sample-data/seed-storage';
 
+import { loadAccountStores } from '../account/account-stores';
 import { loadCoreStores } from '../core-stores';
 import { startDeviceUpdates } from '../device-store';
 import { loadPlannerStores } from './planner-stores';
@@ -123,6 +125,37 @@ describe('reconciling', () => {
     expect(listPendingTitles(notifications)).toEqual(['Choir']);
     expect(stores.reminders.getState().hasSchedulingFailed).toBe(true);
     expect(stores.overlay.getState().toast.message).toBe('Some reminders couldn’t be set');
+  });
+});
+
+describe('shared events', () => {
+  const sharedSeed = {
+    account: { uid: 'mina' },
+    calendars: [buildCalendar({ kind: 'shared', ownerUid: 'mariam' })],
+    events: [
+      { ...dentist, createdByUid: 'mariam', assigneeUids: ['mina'] },
+      { ...choir, createdByUid: 'mariam', assigneeUids: ['bishoy'] },
+    ],
+  };
+
+  test('only those assigned to the signed-in member are scheduled', async () => {
+    const { notifications } = await startScheduler(sharedSeed);
+    expect(listPendingTitles(notifications)).toEqual(['Dentist']);
+  });
+
+  test('signing out cancels their reminders', async () => {
+    const { services, stores, notifications } = await startScheduler({
+      ...sharedSeed,
+      events: [choir],
+    });
+    expect(listPendingTitles(notifications)).toEqual(['Choir']);
+    const { account } = await loadAccountStores(
+      { ...services, account: createFakeAccountServices() },
+      stores,
+    );
+    await account.getState().signOut();
+    await runScheduler();
+    expect(listPendingTitles(notifications)).toEqual([]);
   });
 });
 

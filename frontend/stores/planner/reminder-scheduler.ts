@@ -25,7 +25,7 @@ function buildPlan(
   return planNotifications({
     events: stores.events.getState().events,
     calendars: stores.calendars.getState().calendars,
-    uid: null,
+    uid: stores.session.getState().account?.uid ?? null,
     practices: stores.practices.getState().practices,
     settings: stores.settings.getState().settings,
     uses24HourClock: stores.device.getState().uses24HourClock,
@@ -107,6 +107,7 @@ export function startReminderScheduler(
   const stopFunctions = [
     watchStore(stores.events, (state) => [state.events], requestRun),
     watchStore(stores.calendars, (state) => [state.calendars], requestRun),
+    watchStore(stores.session, (state) => [state.account?.uid], requestRun),
     watchStore(stores.practices, (state) => [state.practices], requestRun),
     watchStore(
       stores.settings,
