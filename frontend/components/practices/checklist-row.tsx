@@ -12,7 +12,7 @@ import type { IsoDate } from '@/domain/dates/iso-date';
 import type { ChecklistItem } from '@/domain/practices/practice-log';
 import { describePracticeKind } from '@/domain/practices/practice-text';
 import { formatReferences } from '@/domain/scripture/format-references';
-import { useIs24HourClock } from '@/hooks/use-device';
+import { useHasLargeText, useIs24HourClock } from '@/hooks/use-device';
 import { useOverlay } from '@/hooks/use-overlay';
 import { useSetPracticeDone } from '@/hooks/use-practices';
 import { t } from '@/locales/i18n';
@@ -25,6 +25,7 @@ export function ChecklistRow({
 }: ChecklistItem & { date: IsoDate }): ReactNode {
   const navigation = useNavigation();
   const is24HourClock = useIs24HourClock();
+  const separator = useHasLargeText() ? '\n' : ' · ';
   const setPracticeDone = useSetPracticeDone();
   const { showSaveError } = useOverlay();
   const { id: practiceId, name, type, reminderTime } = practice;
@@ -53,7 +54,7 @@ export function ChecklistRow({
       <View style={styles.details}>
         <ListRow
           title={name}
-          subtitle={details.filter(Boolean).join(' · ')}
+          subtitle={details.filter(Boolean).join(separator)}
           onPress={() => navigation.navigate('PracticeEditor', { practiceId })}
           trailing={
             type !== 'prayer' && (

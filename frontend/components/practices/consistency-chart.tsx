@@ -17,6 +17,7 @@ import { TEXT_VARIANTS } from '@/styles/tokens';
 import { type CellFrame, ChartCell } from './chart-cell';
 
 const WEEKDAY_LABEL_WIDTH = 20;
+const MONTH_LABEL_WIDTH = 23;
 const MONTH_LABEL_HEIGHT = 18;
 const LABEL_BASELINE = 13;
 const CELL_HEIGHT = 18;
@@ -53,7 +54,11 @@ export function ConsistencyChart({ days, width, onSelectDate }: ConsistencyChart
         <Svg aria-hidden width={width} height={CHART_HEIGHT}>
           <G fontFamily={fontFamily} fontSize={fontSize} fill={palette.textSecondary}>
             {listMonthLabels(days).map(({ columnIndex, text }) => (
-              <SvgText key={text} x={getCellFrame(columnIndex, 0, width).x} y={LABEL_BASELINE}>
+              <SvgText
+                key={text}
+                x={Math.min(getCellFrame(columnIndex, 0, width).x, width - MONTH_LABEL_WIDTH)}
+                y={LABEL_BASELINE}
+              >
                 {text}
               </SvgText>
             ))}

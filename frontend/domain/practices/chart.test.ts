@@ -38,6 +38,11 @@ test('each month labels the first column that starts in it', () => {
   ]);
 });
 
+test('a month that has only the first column gets no label', () => {
+  const labels = listMonthLabels(buildChartDays(practices, logs, '2027-03-19', 0));
+  expect(labels.map(({ text }) => text)).toEqual(['Jan', 'Feb', 'Mar']);
+});
+
 test('the summary counts every day except an open today', () => {
   expect(describeChart(days)).toBe(
     'The last 12 weeks: 1 day done, 1 partly done, 1 missed and 78 with nothing planned.',

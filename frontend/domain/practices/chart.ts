@@ -46,14 +46,15 @@ export function buildChartDays(
   });
 }
 
-/** Labels the first column that starts in each month. */
+/** Labels the first column that starts in each month, unless the next label would overlap it. */
 export function listMonthLabels(
   days: readonly ChartDay[],
 ): { columnIndex: number; text: string }[] {
   return days
     .filter(({ rowIndex }) => rowIndex === 0)
     .map(({ columnIndex, date }) => ({ columnIndex, text: formatDate(date, 'shortMonth') }))
-    .filter(({ text }, index, labels) => text !== labels[index - 1]?.text);
+    .filter(({ text }, index, labels) => text !== labels[index - 1]?.text)
+    .filter(({ columnIndex }, index, labels) => labels[index + 1]?.columnIndex !== columnIndex + 1);
 }
 
 /** The chart as one sentence, for screen readers. */
