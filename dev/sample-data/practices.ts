@@ -1,10 +1,6 @@
 import { addDays, type IsoDate, listDates } from '../../frontend/domain/dates/iso-date';
 import { ALL_WEEKDAYS, type Practice } from '../../frontend/domain/practices/practice';
-import {
-  createEmptyLog,
-  type PracticeLog,
-  setDoneOn,
-} from '../../frontend/domain/practices/practice-log';
+import { type PracticeLog, setDoneOn } from '../../frontend/domain/practices/practice-log';
 import type { PracticeSeed } from './seed-practices';
 
 /** A daily prayer without a reminder, whose schedule has not changed since `startDate`. */
@@ -30,7 +26,7 @@ export function buildPractice({
 }
 
 export function buildPracticeLog(practiceId: string, doneDates: IsoDate[]): PracticeLog {
-  return doneDates.reduce((log, date) => setDoneOn(log, date, true), createEmptyLog(practiceId));
+  return doneDates.reduce((log, date) => setDoneOn(log, date, true), { id: practiceId });
 }
 
 /** Three daily practices over ten weeks, with a 12-day streak and two of them done on `today`. */

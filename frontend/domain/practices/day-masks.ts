@@ -13,6 +13,8 @@ interface DayPosition {
   bitIndex: number;
 }
 
+export const WHOLE_BLOCK_MASK = buildPrefixMask(BLOCK_DAYS);
+
 const SUNDAYS_MASK = 0b0000001_0000001_0000001_0000001;
 
 export function getDayPosition(date: IsoDate): DayPosition {

@@ -6,17 +6,18 @@ import {
   type DayMask,
   getDayPosition,
   hasDay,
+  WHOLE_BLOCK_MASK,
 } from './day-masks';
+import { type DaySet, getMask, updateMask } from './day-set';
 import type { Practice } from './practice';
 
 /** Every date on which one practice was done. */
 export interface PracticeLog {
   /** The id of the practice. */
   id: string;
-  /** Keyed by block index. */
-  doneMasks: Record<string, DayMask>;
+  doneDays?: DaySet;
   /** The dates that were ever unticked, which restoring a backup must not tick again. */
-  untickedMasks: Record<string, DayMask>;
+  untickedDays?: DaySet;
 }
 
 /** Keyed by practice id. A practice that was never ticked has no entry. */
@@ -27,48 +28,45 @@ export interface ChecklistItem {
   isDone: boolean;
 }
 
-export function getDoneMask(log: PracticeLog | undefined, blockIndex: number): DayMask {
-  return log?.doneMasks[blockIndex] ?? 0;
-}
-
 export function isDoneOn(log: PracticeLog | undefined, date: IsoDate): boolean {
   const { blockIndex, bitIndex } = getDayPosition(date);
-  return hasDay(getDoneMask(log, blockIndex), bitIndex);
-}
-
-export function createEmptyLog(practiceId: string): PracticeLog {
-  return { id: practiceId, doneMasks: {}, untickedMasks: {} };
+  return hasDay(getMask(log?.doneDays, blockIndex), bitIndex);
 }
 
 export function setDoneOn(log: PracticeLog, date: IsoDate, isDone: boolean): PracticeLog {
   const { blockIndex, bitIndex } = getDayPosition(date);
-  const doneMasks = { ...log.doneMasks };
-  const untickedMasks = { ...log.untickedMasks };
-  if (isDone) {
-    doneMasks[blockIndex] |= 1 << bitIndex;
-  } else {
-    doneMasks[blockIndex] &= ~(1 << bitIndex);
-    untickedMasks[blockIndex] |= 1 << bitIndex;
-  }
-  return { id: log.id, doneMasks, untickedMasks };
+  const addDay = (mask: DayMask): DayMask => mask | (1 << bitIndex);
+  const removeDay = (mask: DayMask): DayMask => mask & ~(1 << bitIndex);
+  return {
+    id: log.id,
+    doneDays: updateMask(log.doneDays, blockIndex, isDone ? addDay : removeDay),
+    untickedDays: isDone ? log.untickedDays : updateMask(log.untickedDays, blockIndex, addDay),
+  };
 }
 
-const listPeriodMasks = memoizeByIdentity(({ periods }: Practice) =>
-  periods.map(({ startDate, days }) => ({
-    start: getDayPosition(startDate),
-    weekdayMask: buildWeekdayMask(days),
-  })),
-);
+/** Returns a function that gives the days of a block on which the practice was scheduled. */
+export const getScheduleReader = memoizeByIdentity(({ periods }: Practice) => {
+  const newestFirst = periods
+    .map(({ startDate, days }) => ({
+      ...getDayPosition(startDate),
+      weekdayMask: buildWeekdayMask(days),
+    }))
+    .reverse();
 
-export function getScheduledMask(practice: Practice, blockIndex: number): DayMask {
-  let mask = 0;
-  for (const { start, weekdayMask } of listPeriodMasks(practice)) {
-    if (start.blockIndex > blockIndex) break;
-    const earlierDays = start.blockIndex === blockIndex ? buildPrefixMask(start.bitIndex) : 0;
-    mask = (mask & earlierDays) | (weekdayMask & ~earlierDays);
-  }
-  return mask;
-}
+  return (blockIndex: number): DayMask => {
+    let scheduledDays = 0;
+    let earlierDays = WHOLE_BLOCK_MASK;
+    for (let index = 0; index < newestFirst.length && earlierDays !== 0; index++) {
+      const period = newestFirst[index];
+      if (period.blockIndex > blockIndex) continue;
+      const daysBeforePeriod =
+        period.blockIndex === blockIndex ? buildPrefixMask(period.bitIndex) : 0;
+      scheduledDays |= period.weekdayMask & earlierDays & ~daysBeforePeriod;
+      earlierDays = daysBeforePeriod;
+    }
+    return scheduledDays;
+  };
+});
 
 /** The practices that were scheduled on `date`, by the schedule in force on that date. */
 export function buildChecklist(
@@ -78,10 +76,10 @@ export function buildChecklist(
 ): ChecklistItem[] {
   const { blockIndex, bitIndex } = getDayPosition(date);
   return practices
-    .filter((practice) => hasDay(getScheduledMask(practice, blockIndex), bitIndex))
+    .filter((practice) => hasDay(getScheduleReader(practice)(blockIndex), bitIndex))
     .map((practice) => ({
       practice,
-      isDone: hasDay(getDoneMask(logs.get(practice.id), blockIndex), bitIndex),
+      isDone: hasDay(getMask(logs.get(practice.id)?.doneDays, blockIndex), bitIndex),
     }));
 }
 

@@ -57,6 +57,13 @@ test('adding a practice keeps the streak of all practices', () => {
   expect(countStreakDays(practices, logs, '2027-01-03')).toBe(2);
 });
 
+test('ticks count in whatever order they were made', () => {
+  const datesNewestFirst = listDates({ startDate: '2027-01-01', endDate: '2027-03-31' }).reverse();
+  expect(
+    countStreakDays([buildPractice()], buildLogs({ prayer: datesNewestFirst }), '2027-03-31'),
+  ).toBe(90);
+});
+
 test('ten unbroken years count 3,652 days', () => {
   const range = { startDate: '2017-01-01', endDate: '2026-12-31' };
   const practices = [buildPractice({ startDate: range.startDate })];

@@ -1,7 +1,8 @@
 import type { IsoDate } from '../dates/iso-date';
 import { buildPrefixMask, countDays, findLastBitIndex, getDayPosition, hasDay } from './day-masks';
+import { getMask } from './day-set';
 import { getFirstPracticeDate, type Practice } from './practice';
-import { getDoneMask, getScheduledMask, type PracticeLogs } from './practice-log';
+import { getScheduleReader, type PracticeLogs } from './practice-log';
 
 /**
  * Counts the consecutive scheduled days, up to `today`, on which every scheduled practice was done.
@@ -14,15 +15,19 @@ export function countStreakDays(
 ): number {
   const first = getDayPosition(getFirstPracticeDate(practices, today));
   const last = getDayPosition(today);
+  const histories = practices.map((practice) => ({
+    readSchedule: getScheduleReader(practice),
+    doneDays: logs.get(practice.id)?.doneDays,
+  }));
   let dayCount = 0;
 
   for (let blockIndex = last.blockIndex; blockIndex >= first.blockIndex; blockIndex--) {
     let scheduledDays = 0;
     let missedDays = 0;
-    for (const practice of practices) {
-      const scheduledMask = getScheduledMask(practice, blockIndex);
+    for (const { readSchedule, doneDays } of histories) {
+      const scheduledMask = readSchedule(blockIndex);
       scheduledDays |= scheduledMask;
-      missedDays |= scheduledMask & ~getDoneMask(logs.get(practice.id), blockIndex);
+      missedDays |= scheduledMask & ~getMask(doneDays, blockIndex);
     }
     if (blockIndex === last.blockIndex) {
       const isTodayOpen = hasDay(missedDays, last.bitIndex);

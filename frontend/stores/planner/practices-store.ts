@@ -9,7 +9,6 @@ import {
 } from '@/domain/practices/practice';
 import { mergeLogs, type PracticeData } from '@/domain/practices/practice-data';
 import {
-  createEmptyLog,
   isDoneOn,
   type PracticeLog,
   type PracticeLogs,
@@ -45,10 +44,12 @@ export const PRACTICES_FORMAT: CollectionFormat<Practice> = {
 };
 
 function isPracticeLog(value: unknown): value is PracticeLog {
-  const { id, doneMasks, untickedMasks } = value as PracticeLog;
+  const { id, doneDays, untickedDays } = value as PracticeLog;
   return (
     typeof id === 'string' &&
-    [doneMasks, untickedMasks].every((masks) => Object.values(masks).every(Number.isInteger))
+    [doneDays, untickedDays].every(
+      (days) => !days || [days.firstBlockIndex, ...days.masks].every(Number.isInteger),
+    )
   );
 }
 
@@ -71,7 +72,7 @@ export async function loadPracticesStore(
   const listPractices = (): Practice[] =>
     practices.listRecords().sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
   const getTimestamp = (): string => new Date(clock.getNow()).toISOString();
-  const getLog = (id: string): PracticeLog => logs.findRecord(id) ?? createEmptyLog(id);
+  const getLog = (id: string): PracticeLog => logs.findRecord(id) ?? { id };
   const indexLogs = (): PracticeLogs => new Map(logs.listRecords().map((log) => [log.id, log]));
 
   /** A change starts tomorrow once today is ticked, so that pausing cannot discard the tick. */
