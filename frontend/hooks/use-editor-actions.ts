@@ -69,14 +69,9 @@ export function useEditorActions(
     });
   }
 
-  /** Undefined once the event has been removed elsewhere; the draft is then saved as a new event. */
-  function findStoredTarget(): EditTarget | undefined {
-    return target && events.getState().findEvent(target.baseEvent.id) ? target : undefined;
-  }
-
   async function performSave(values: EventContent): Promise<boolean> {
-    const storedTarget = findStoredTarget();
-    if (storedTarget && !hasUnsavedChanges) return true;
+    const isStored = target && events.getState().findEvent(target.baseEvent.id) !== undefined;
+    if (isStored && !hasUnsavedChanges) return true;
     const calendar = calendars.getState().calendars.find(({ id }) => id === values.calendarId);
     if (!calendar) {
       showToast({ message: t('events.notSaved.calendar') });
@@ -84,16 +79,16 @@ export function useEditorActions(
     }
 
     const content = normalizeContent(values, calendar);
-    const scopes =
-      storedTarget && listSaveScopes(storedTarget.baseEvent, storedTarget.occurrenceDate, content);
-    const scope = await chooseScope('save', scopes ?? ['all']);
+    const scopes = isStored && listSaveScopes(target.baseEvent, target.occurrenceDate, content);
+    const scope = await chooseScope('save', scopes || ['all']);
     if (!scope) return false;
 
+    // Written first, so that no write can fail after the event has been stored.
     const { lastCalendarId } = settings.getState().settings;
     if (calendar.id !== lastCalendarId && calendar.id !== target?.baseEvent.calendarId) {
       await settings.getState().updateSettings({ lastCalendarId: calendar.id });
     }
-    await writeContent(content, scope, findStoredTarget());
+    await writeContent(content, scope, target);
     if (calendar.hidden) reportHiddenCalendar(calendar);
     return true;
   }

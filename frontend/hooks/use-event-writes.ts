@@ -3,16 +3,17 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useServices, useStores } from '@/context/runtime';
 import type { EditTarget } from '@/domain/editor/event-draft';
+import { saveDraft } from '@/domain/editor/save-draft';
 import type { EditScope } from '@/domain/events/edit-scopes';
 import type { EditContext } from '@/domain/events/event-changes';
-import { createEvent, deleteEvent, saveEvent } from '@/domain/events/event-edits';
+import { createEvent, deleteEvent } from '@/domain/events/event-edits';
 import { t } from '@/locales/i18n';
 
 import { useOverlay } from './use-overlay';
 
 /** Each function rejects when its write fails. */
 interface EventWrites {
-  /** Adds an event when there is no `target`. */
+  /** Adds an event when there is no `target`, or when its event has been removed. */
   writeContent: (content: EventContent, scope: EditScope, target?: EditTarget) => Promise<void>;
   /** Offers Undo once the deletion is stored. */
   writeDeletion: (scope: EditScope, target: EditTarget) => Promise<void>;
@@ -49,10 +50,11 @@ export function useEventWrites(): EventWrites {
 
   return {
     async writeContent(content, scope, target) {
-      const changes = target
-        ? saveEvent(target.baseEvent, target.occurrenceDate, content, scope, getEditContext())
+      const currentEvent = target && findEvent(target.baseEvent.id);
+      const changes = currentEvent
+        ? saveDraft(target, currentEvent, content, scope, getEditContext())
         : createEvent(content, getEditContext());
-      await applyChanges(changes);
+      await applyChanges(changes, { baseEvent: target?.baseEvent, shouldNotify: !target });
       isNewRecordCommitted.current = changes.upserts.some(({ id }) => id === newId);
     },
     async writeDeletion(scope, { baseEvent, occurrenceDate }) {
