@@ -1,3 +1,4 @@
+import { buildMembership } from '../../dev/sample-data/account';
 import { buildCalendar, buildEvent } from '../../dev/sample-data/builders';
 import { BUSY_SEED, FAMILY_SEED, LONGEST_TITLE } from '../../dev/sample-data/family';
 import { getControl, openLink, pickValue, tapControl } from '../support/app';
@@ -8,26 +9,15 @@ const FAMILY_NAMES = ['', 'Abdelmalak', 'Girgis', 'Hanna', 'Mansour', 'Sidhom', 
 
 /** Hymns class in a shared calendar of `memberCount` members, `assigneeCount` of them assigned. */
 function buildSharedOptions(memberCount, assigneeCount) {
-  const memberUids = Array.from({ length: memberCount }, (_, index) => `member-${index}`);
-  const members = Object.fromEntries(
-    memberUids.map((uid, index) => [
-      uid,
-      {
-        displayName: `${MEMBER_NAMES[index % 7]} ${FAMILY_NAMES[Math.floor(index / 7)]}`.trim(),
-        role: index === 0 ? 'owner' : 'member',
-        joinedAt: '2027-01-02T00:00:00.000Z',
-      },
-    ]),
+  const names = Array.from({ length: memberCount }, (_, index) =>
+    `${MEMBER_NAMES[index % 7]} ${FAMILY_NAMES[Math.floor(index / 7)]}`.trim(),
   );
-  const [ownerUid] = memberUids;
-  const calendar = { ...FAMILY_SEED.calendars[1], kind: 'shared', ownerUid, memberUids, members };
+  const calendar = { ...FAMILY_SEED.calendars[1], ...buildMembership(...names) };
   const event = {
     ...FAMILY_SEED.events.find(({ id }) => id === 'hymns'),
-    createdByUid: ownerUid,
-    createdByName: 'Bishoy',
-    assigneeUids: memberUids.slice(0, assigneeCount),
+    assigneeUids: calendar.memberUids.slice(0, assigneeCount),
   };
-  return { seed: { calendars: [buildCalendar(), calendar], events: [event] } };
+  return { seed: { account: {}, calendars: [buildCalendar(), calendar], events: [event] } };
 }
 
 const longContentOptions = {
@@ -147,6 +137,27 @@ export const scenes = [
   },
   { name: 'reminder', options, open: (page) => openEditor(page, 'Add reminder') },
   { name: 'reminder-custom', options, open: (page) => openEditor(page, 'Add reminder', 'Custom…') },
+  {
+    name: 'notifications-denied',
+    options,
+    async open(page) {
+      await page.evaluate(() => (window.previewServices.notifications.promptResult = 'denied'));
+      await openEditor(page, 'Add reminder');
+      await tapControl(page, '1 hour before', 'radio');
+      await getControl(page, 'Open system settings').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'removed',
+    options,
+    async open(page) {
+      await openEditor(page);
+      await openLink(page, 'nofri://event/hymns/2027-02-13');
+      await getControl(page, 'Start date, Sat 13 Feb').waitFor();
+      await tapControl(page, 'Delete event');
+      await tapControl(page, 'All events');
+    },
+  },
   { name: 'many-assignees', options: buildSharedOptions(50, 12), open: openEditor },
   {
     name: 'assignee-list',
