@@ -7,7 +7,7 @@ import { buildChecklist, countDoneItems, type PracticeLogs } from './practice-lo
 export const CHART_WEEK_COUNT = 12;
 
 /** `open` is today while nothing is ticked. */
-export type DayStatus = 'complete' | 'partial' | 'missed' | 'open' | 'unscheduled';
+type DayStatus = 'complete' | 'partial' | 'missed' | 'open' | 'unscheduled';
 
 export interface ChartDay {
   date: IsoDate;
