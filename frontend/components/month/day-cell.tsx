@@ -5,6 +5,7 @@ import { FAST_ICONS } from '@/components/church/fast-icons';
 import { Icon } from '@/components/ui/icon';
 import { createStylesHook } from '@/context/theme';
 import type { IsoDate } from '@/domain/dates/iso-date';
+import { memoize } from '@/domain/memoize';
 import { buildMonthCell } from '@/domain/views/month-cells';
 import type { CalendarSystem } from '@/domain/views/pages';
 import type { TapHandlers } from '@/hooks/use-double-tap';
@@ -16,6 +17,8 @@ const NUMBER_FONT_SCALE = 1.5;
 
 /** Screen readers use the double tap themselves, so a day offers this action instead. */
 export const ADD_EVENT_ACTIONS = [{ name: 'addEvent', label: t('app.addEvent') }];
+
+const describeEventCount = memoize((count: number) => t('calendar.eventCount', { count }));
 
 /** Every prop is a primitive or stable, so a cell renders again only when its own day changes. */
 interface DayCellProps {
@@ -46,7 +49,7 @@ export const DayCell = memo(function DayCell({
   const phrases = [
     isToday && t('common.today'),
     cell.description,
-    eventCount > 0 && t('calendar.eventCount', { count: eventCount }),
+    eventCount > 0 && describeEventCount(eventCount),
   ];
   return (
     <Pressable

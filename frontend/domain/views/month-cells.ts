@@ -2,7 +2,7 @@ import { findPrincipalFeast, getChurchDay } from '../church/church-day';
 import { describeFast } from '../church/church-text';
 import { getCopticMonth } from '../church/coptic-months';
 import type { FastLevel } from '../church/seasons';
-import { formatDate } from '../dates/format';
+import { formatDate, formatWeekday } from '../dates/format';
 import {
   clampToSupportedDate,
   type DateRange,
@@ -12,6 +12,7 @@ import {
   listDates,
   type Weekday,
 } from '../dates/iso-date';
+import { memoize } from '../memoize';
 import type { CalendarSystem } from './pages';
 
 interface MonthCell {
@@ -25,15 +26,23 @@ interface MonthCell {
   description: string;
 }
 
+// Formatting a whole date for each cell would take a large part of a page's render time.
+const getWeekdayName = memoize((weekday: Weekday) => formatWeekday(weekday, 'weekday'));
+const getMonthNames = memoize((yearMonth: string) => ({
+  withYear: formatDate(`${yearMonth}-01`, 'monthYear'),
+  short: formatDate(`${yearMonth}-01`, 'shortMonth'),
+}));
+
 export function buildMonthCell(date: IsoDate, system: CalendarSystem): MonthCell {
   const churchDay = getChurchDay(date);
   const { copticYear, copticDay, fast } = churchDay;
   const copticMonth = getCopticMonth(churchDay.copticMonth);
   const feast = findPrincipalFeast(churchDay);
   const gregorianDay = getDateParts(date).day;
+  const monthNames = getMonthNames(date.slice(0, 7));
   const isGregorian = system === 'gregorian';
   const phrases = [
-    formatDate(date, 'full'),
+    `${getWeekdayName(getWeekday(date))} ${gregorianDay} ${monthNames.withYear}`,
     `${copticDay} ${copticMonth.name} ${copticYear}`,
     feast?.name,
     fast !== 'none' && describeFast(churchDay),
@@ -41,7 +50,7 @@ export function buildMonthCell(date: IsoDate, system: CalendarSystem): MonthCell
   return {
     dayNumber: isGregorian ? gregorianDay : copticDay,
     otherDayNumber: isGregorian ? copticDay : gregorianDay,
-    otherMonthName: isGregorian ? copticMonth.shortName : formatDate(date, 'shortMonth'),
+    otherMonthName: isGregorian ? copticMonth.shortName : monthNames.short,
     hasFeast: feast !== undefined,
     fast,
     description: phrases.filter(Boolean).join(', '),
