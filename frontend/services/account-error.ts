@@ -28,13 +28,13 @@ export function hasFailureReason(error: unknown, ...reasons: AccountFailure[]): 
   return error instanceof AccountError && reasons.includes(error.reason);
 }
 
-/** Resolves with false if the server refuses `request` for lack of permission. Other failures reject. */
-export async function isPermitted(request: Promise<unknown>): Promise<boolean> {
+/** Resolves with false if the server refuses `request`. Rejects if a retry could succeed. */
+export async function checkAcceptance(request: Promise<unknown>): Promise<boolean> {
   try {
     await request;
     return true;
   } catch (error) {
-    if (hasFailureReason(error, 'permissionDenied', 'notOwner')) return false;
+    if (hasFailureReason(error, 'permissionDenied', 'notOwner', 'invalidRequest')) return false;
     throw error;
   }
 }

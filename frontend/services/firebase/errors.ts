@@ -19,6 +19,7 @@ const REASONS_BY_CODE: Partial<Record<string, AccountFailure>> = {
   'functions/unauthenticated': 'unauthenticated',
   'functions/unavailable': 'unreachable',
   'deadline-exceeded': 'timeout',
+  'invalid-argument': 'invalidRequest',
   'permission-denied': 'permissionDenied',
   unauthenticated: 'unauthenticated',
   unavailable: 'unreachable',

@@ -31,7 +31,8 @@ import type { StoredEvent } from '@/domain/sync/stored-event';
 import type { RemoteAccount } from '../backend';
 import { type RequestRunner, toAccountError } from './errors';
 
-const PAGE_SIZE = 500;
+/** Small enough for a slow connection to deliver a page within the request timeout. */
+const PAGE_SIZE = 200;
 
 type EventRequests = Pick<
   RemoteAccount,

@@ -20,7 +20,7 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { AccountError, isPermitted } from '../account-error';
+import { AccountError, checkAcceptance } from '../account-error';
 import type { FunctionCaller, RemoteAccount, ServerCalendar } from '../backend';
 import { type RequestRunner, runRequest, toAccountError } from './errors';
 import { createEventRequests } from './events';
@@ -95,7 +95,7 @@ export function createRemoteAccount(
         },
         (error) => onError(toAccountError(error)),
       ),
-    isMember: (calendarId) => isPermitted(readDocument(`calendars/${calendarId}`)),
+    isMember: (calendarId) => checkAcceptance(readDocument(`calendars/${calendarId}`)),
     updateCalendar: (calendarId, changes) => updateDocument(`calendars/${calendarId}`, changes),
     async readInvite(calendarId) {
       const invite = await readDocument(`calendars/${calendarId}/private/invite`);

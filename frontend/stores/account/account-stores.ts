@@ -32,10 +32,16 @@ export async function loadAccountStores(
     openCollection(SUSPENDED_RECORDS_FORMAT),
     openCollection(PUSH_TOKEN_FORMAT),
   ]);
-  // A full storage must not prevent the launch: the records stay hidden, and a sign-in repeats this.
-  await Promise.allSettled([
-    replica.runExclusive(() => suspendSignedOutAccounts(replica, suspended)),
-  ]);
+
+  async function repairReplica(): Promise<void> {
+    await suspendSignedOutAccounts(replica, suspended);
+    // A full pull brings back synced events whose storage value could not be read.
+    if (database.getState().unreadableValueCount > 0) {
+      await replica.updateSession(() => ({ cursors: {} }));
+    }
+  }
+  // A full storage must not prevent the launch, and the next launch repeats the repair.
+  await Promise.allSettled([replica.runExclusive(repairReplica)]);
 
   const { subscribeToConnectivity } = services;
   const openContext = createContextOpener(services, replica);

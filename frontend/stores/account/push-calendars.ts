@@ -1,8 +1,10 @@
+import { documentIdSchema } from '@nofri/contracts/documents';
+
 import type { CalendarRecord } from '@/domain/calendars/calendar-record';
 import { isRegistered, updatePendingChange } from '@/domain/sync/calendar-changes';
 import { isPending } from '@/domain/sync/stored-event';
 import { t } from '@/locales/i18n';
-import { hasFailureReason, isPermitted } from '@/services/account-error';
+import { hasFailureReason, checkAcceptance } from '@/services/account-error';
 
 import {
   listAccountCalendars,
@@ -23,12 +25,30 @@ export function listPushableCalendars(replica: Replica): CalendarRecord[] {
   });
 }
 
+/** A backup file can hold any id, and one that is no path segment would block the outbox. */
+function hasValidIds(replica: Replica, calendarId: string): boolean {
+  const eventIds = listCalendarEvents(replica, calendarId).map(({ id }) => id);
+  return documentIdSchema.array().safeParse([calendarId, ...eventIds]).success;
+}
+
+async function registerWithNewIds(context: SyncContext, calendar: CalendarRecord): Promise<string> {
+  const { replica, runExclusive } = context;
+  const calendarId = await runExclusive(() =>
+    reassignIds(replica, replica.calendars.findRecord(calendar.id) ?? calendar),
+  );
+  return registerCalendar(context, calendarId);
+}
+
 /** Sends a queued registration. Resolves with the calendar's id, which changes if it was taken. */
 export async function registerCalendar(context: SyncContext, calendarId: string): Promise<string> {
-  const { replica, remote, runExclusive } = context;
+  const { replica, remote } = context;
   const calendar = replica.calendars.findRecord(calendarId);
   if (!calendar?.pendingChange?.registration || calendar.kind === 'local') return calendarId;
-  const { name, color, kind, createdAt } = calendar;
+  if (!isRegistered(calendar) && !hasValidIds(replica, calendarId)) {
+    return registerWithNewIds(context, calendar);
+  }
+  const { name, color, kind } = calendar;
+  const createdAt = new Date(calendar.createdAt).toISOString();
   try {
     const request = { calendarId, name, color, kind, createdAt };
     const document = await remote.callFunction('registerCalendar', request);
@@ -40,17 +60,14 @@ export async function registerCalendar(context: SyncContext, calendarId: string)
       await verifyMembership(context, calendarId);
       throw error;
     }
-    const newId = await runExclusive(() =>
-      reassignIds(replica, replica.calendars.findRecord(calendarId) ?? calendar),
-    );
-    return registerCalendar(context, newId);
+    return registerWithNewIds(context, calendar);
   }
 }
 
 async function pushRemoval(context: SyncContext, calendar: CalendarRecord): Promise<boolean> {
   const { uid, replica, remote } = context;
   const calendarId = calendar.id;
-  const isAccepted = await isPermitted(
+  const isAccepted = await checkAcceptance(
     calendar.pendingChange?.removal === 'delete'
       ? remote.callFunction('removeCalendar', { calendarId })
       : remote.callFunction('removeMember', { calendarId, uid }),
@@ -61,7 +78,7 @@ async function pushRemoval(context: SyncContext, calendar: CalendarRecord): Prom
 
 async function pushContent(context: SyncContext, calendar: CalendarRecord): Promise<boolean> {
   const { name, color } = calendar.pendingChange ?? {};
-  const isAccepted = await isPermitted(
+  const isAccepted = await checkAcceptance(
     context.remote.updateCalendar(calendar.id, { ...(name && { name }), ...(color && { color }) }),
   );
   await context.runExclusive(() =>

@@ -1,15 +1,15 @@
 import { isRegistered } from '@/domain/sync/calendar-changes';
 import { toStoredEvent } from '@/domain/sync/merge';
 import {
-  buildBatches,
   clampFutureStamps,
   type EventGroup,
   listCalendarIds,
   listReadyGroups,
+  selectBatch,
 } from '@/domain/sync/outbox';
 import { isPending, type StoredEvent } from '@/domain/sync/stored-event';
 import { t } from '@/locales/i18n';
-import { isPermitted } from '@/services/account-error';
+import { checkAcceptance } from '@/services/account-error';
 
 import { listAccountCalendars } from './calendar-writes';
 import type { Connection } from './connection';
@@ -41,7 +41,7 @@ function isUnchanged(replica: Replica, group: EventGroup): boolean {
 
 /** Resolves with false if the security rules refuse the transaction. */
 function sendEvents({ remote, storeEvents }: Connection, events: StoredEvent[]): Promise<boolean> {
-  return isPermitted(remote.pushEvents(events).then(storeEvents));
+  return checkAcceptance(remote.pushEvents(events).then(storeEvents));
 }
 
 /** Keeps the content of a refused group in "Not saved", and restores the server's copies. */
@@ -69,28 +69,28 @@ async function rejectGroup(connection: Connection, group: EventGroup): Promise<v
   });
 }
 
-async function pushBatch(connection: Connection, batch: EventGroup[]): Promise<void> {
-  // A group that was edited during an earlier batch is left to the next cycle.
-  const groups = batch.filter((group) => isUnchanged(connection.replica, group));
-  if (groups.length === 0 || (await sendEvents(connection, groups.flat()))) return;
-
+/** After a refusal, finds the groups at fault by sending each one alone. */
+async function retryGroups(connection: Connection, groups: EventGroup[]): Promise<void> {
   for (const calendarId of listCalendarIds(groups.flat())) {
     await verifyMembership(connection, calendarId);
   }
   for (const group of groups) {
+    // A group that has been edited or purged since is left to the next cycle.
     if (!isUnchanged(connection.replica, group)) continue;
     if (!(await sendEvents(connection, group))) await rejectGroup(connection, group);
   }
 }
 
-export async function pushEvents(connection: Connection): Promise<void> {
+/** Sends one transaction, so that a long upload delays neither a pull nor a user's action. */
+export async function pushEventBatch(connection: Connection): Promise<void> {
   const { replica } = connection;
-  const batches = await connection.runExclusive(async () => {
+  const groups = await connection.runExclusive(async () => {
     // Stored before it is sent, so that a retry after a lost acknowledgement has the same stamp.
     await replica.events.write(() => ({
       upserts: clampFutureStamps(listPushableGroups(replica).flat(), connection.getServerTime()),
     }));
-    return buildBatches(listPushableGroups(replica));
+    return selectBatch(listPushableGroups(replica));
   });
-  for (const batch of batches) await pushBatch(connection, batch);
+  if (groups.length === 0) return;
+  if (!(await sendEvents(connection, groups.flat()))) await retryGroups(connection, groups);
 }
