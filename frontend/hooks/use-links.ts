@@ -7,14 +7,16 @@ import { t } from '@/locales/i18n';
 
 import { useOpenEvent } from './use-open-event';
 import { useOverlay } from './use-overlay';
+import { useCloseSheets } from './use-sheets';
 import { useShowDate } from './use-show-date';
 
 /** Returns a function that opens the screen of a `nofri://` link. */
-export function useOpenLink(): (url: string) => void {
+export function useOpenLink(): (url: string) => Promise<void> {
   const navigation = useNavigation();
   const { device, events } = useStores();
   const { showToast } = useOverlay();
   const showDate = useShowDate();
+  const closeSheets = useCloseSheets();
   const openEvent = useOpenEvent();
 
   function showCurrentMonth(message?: string): void {
@@ -22,7 +24,8 @@ export function useOpenLink(): (url: string) => void {
     if (message) showToast({ message });
   }
 
-  return (url) => {
+  return async (url) => {
+    await closeSheets();
     const target = parseLink(url);
     switch (target?.screen) {
       case 'month':
@@ -53,7 +56,7 @@ export function useIncomingLinks(): void {
   const { system } = useServices();
   const openLink = useOpenLink();
   const handleLink = useEffectEvent((url: string) => {
-    if (isAppLink(url)) openLink(url);
+    if (isAppLink(url)) void openLink(url);
   });
   useEffect(() => system.subscribeToLinks((url) => handleLink(url)), [system]);
 }

@@ -32,7 +32,7 @@ export function useNotificationResponses(): void {
 
   const handleResponse = useEffectEvent((response: NotificationResponse) => {
     if (response.action === 'done') tickDeliveryDate(response).catch(showSaveError);
-    openLink(response.link);
+    void openLink(response.link);
   });
   useEffect(
     () => notifications.subscribeToResponses((response) => handleResponse(response)),

@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Unsubscribe } from '@/services/system';
+
 interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
@@ -38,6 +40,9 @@ interface OverlayState extends OverlayActions {
   dialog: Dialog | null;
   expireToast: () => void;
   runToastAction: () => void;
+  /** The functions that close the open sheets, outermost first. */
+  sheetCloseHandlers: readonly (() => void)[];
+  registerSheet: (closeSheet: () => void) => Unsubscribe;
 }
 
 export type OverlayStore = StoreApi<OverlayState>;
@@ -46,6 +51,14 @@ export function createOverlayStore(): OverlayStore {
   return createStore<OverlayState>((set, get) => ({
     toast: null,
     dialog: null,
+    sheetCloseHandlers: [],
+    registerSheet(closeSheet) {
+      set({ sheetCloseHandlers: [...get().sheetCloseHandlers, closeSheet] });
+      return () =>
+        set({
+          sheetCloseHandlers: get().sheetCloseHandlers.filter((handler) => handler !== closeSheet),
+        });
+    },
     showToast(toast) {
       get().expireToast();
       set({ toast });

@@ -5,8 +5,11 @@ import {
   pressControl,
   renderApp,
   resumeApp,
+  typeText,
 } from '@nofri/dev/testing/render-app';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import * as monthCells from '@/domain/views/month-cells';
 
 function seedEvents(...events) {
   return { calendars: [buildCalendar()], events: events.map(buildEvent) };
@@ -112,4 +115,38 @@ test.each([
   await renderApp({ initialLink });
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(screen.getByText('January 2027')).toBeOnTheScreen();
+});
+
+test('a screen reader turns the page from the title', async () => {
+  await renderApp();
+  fireEvent(screen.getByLabelText(/^January 2027/), 'accessibilityAction', {
+    nativeEvent: { actionName: 'next' },
+  });
+  expect(await screen.findByLabelText(/^Monday 1 February 2027/)).toBeOnTheScreen();
+});
+
+test('a screen reader adds an event from a month cell', async () => {
+  await renderApp();
+  fireEvent(screen.getByLabelText(/^Monday 4 January 2027/), 'accessibilityAction', {
+    nativeEvent: { actionName: 'addEvent' },
+  });
+  expect(await screen.findByRole('button', { name: /^Start.*Mon 4 Jan$/ })).toBeOnTheScreen();
+});
+
+test('a link closes an open sheet before it navigates', async () => {
+  const services = await renderApp();
+  await pressControl('Settings', 'tab');
+  await pressControl(/^Week starts on/);
+  await openLink(services, 'nofri://digest/2027-01-30');
+  await advanceTime(200);
+  expect(screen.queryByText('Same as this phone', { includeHiddenElements: true })).toBeNull();
+});
+
+test('saving an event renders only its own month cell again', async () => {
+  await renderApp();
+  await pressControl('Add event');
+  await typeText('Title', 'Dentist');
+  const buildMonthCell = jest.spyOn(monthCells, 'buildMonthCell');
+  await pressControl('Save');
+  expect(buildMonthCell.mock.calls).toEqual([['2027-01-30', 'gregorian']]);
 });

@@ -10,7 +10,14 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Touchable } from '@/components/ui/touchable';
 import { useAppStore } from '@/context/runtime';
 import { getDateParts } from '@/domain/dates/iso-date';
-import { createWeekPaging, getPageRangeOfDate, MONTH_PAGINGS } from '@/domain/views/pages';
+import {
+  createWeekPaging,
+  DAY_PAGING,
+  getPageRangeOfDate,
+  MONTH_PAGINGS,
+  type Paging,
+  selectPageDate,
+} from '@/domain/views/pages';
 import { getDayTitle, getMonthTitle, getWeekTitle, type ViewTitle } from '@/domain/views/titles';
 import { useFirstWeekday, useToday } from '@/hooks/use-device';
 import { useSetting } from '@/hooks/use-setting';
@@ -27,32 +34,51 @@ const TITLE_SURROUNDINGS_WIDTH = 160;
 /** The average width of a title's characters, as a fraction of its font size. */
 const TITLE_CHARACTER_WIDTH = 0.56;
 
-function useViewTitle(): ViewTitle {
+/** A screen reader cannot swipe the pager. */
+const PAGING_ACTIONS = (['previous', 'next'] as const).map((name) => ({
+  name,
+  label: t(`calendar.${name}Page`),
+}));
+
+function useCurrentPage(): ViewTitle & { paging: Paging } {
   const { mode, selectedDate } = useAppStore('view', (state) => state);
   const [system] = useSetting('calendarSystem');
   const firstWeekday = useFirstWeekday();
   const today = useToday();
-  if (mode === 'day') return getDayTitle(selectedDate, today);
-  if (mode === 'week')
-    return getWeekTitle(getPageRangeOfDate(createWeekPaging(firstWeekday), selectedDate), today);
-  return getMonthTitle(getPageRangeOfDate(MONTH_PAGINGS[system], selectedDate), system);
+  if (mode === 'day') return { paging: DAY_PAGING, ...getDayTitle(selectedDate, today) };
+
+  const paging = mode === 'week' ? createWeekPaging(firstWeekday) : MONTH_PAGINGS[system];
+  const range = getPageRangeOfDate(paging, selectedDate);
+  return {
+    paging,
+    ...(mode === 'week' ? getWeekTitle(range, today) : getMonthTitle(range, system)),
+  };
 }
 
 export function ViewHeader(): ReactNode {
   const navigation = useNavigation();
   const { mode, selectedDate, setMode, goToDate } = useAppStore('view', (state) => state);
   const today = useToday();
-  const { title, subtitle } = useViewTitle();
+  const { title, subtitle, paging } = useCurrentPage();
   // A long title shrinks instead of wrapping, so the header keeps its height during a swipe.
   const fittingFontSize =
     (useWindowDimensions().width - TITLE_SURROUNDINGS_WIDTH) /
     (title.length * TITLE_CHARACTER_WIDTH);
   const fontSize = Math.min(TEXT_VARIANTS.title.fontSize, fittingFontSize);
+
+  function turnPage(step: number): void {
+    goToDate(selectPageDate(paging, paging.getPageIndex(selectedDate) + step, today));
+  }
+
   return (
     <View style={styles.header}>
       <View style={styles.titleRow}>
         <Touchable
           aria-label={`${title}, ${subtitle}`}
+          accessibilityActions={PAGING_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            turnPage(nativeEvent.actionName === 'next' ? 1 : -1)
+          }
           accessibilityHint={t('calendar.openYear')}
           onPress={() => navigation.navigate('Year', { year: getDateParts(selectedDate).year })}
           style={styles.titleButton}
@@ -85,6 +111,7 @@ export function ViewHeader(): ReactNode {
       </View>
       <View style={styles.controls}>
         <SegmentedControl
+          isCompact
           label={t('calendar.modeLabel')}
           options={MODE_OPTIONS}
           value={mode}

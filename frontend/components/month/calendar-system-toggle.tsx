@@ -19,6 +19,7 @@ export function CalendarSystemToggle(): ReactNode {
   const isCoptic = system === 'coptic';
   return useTextRelativeWidth() >= SEGMENTS_MIN_WIDTH ? (
     <SegmentedControl
+      isCompact
       label={t('calendar.systemLabel')}
       options={SYSTEM_OPTIONS}
       value={system}

@@ -13,6 +13,8 @@ interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** As wide as its labels. Yoga measures a row of growing segments at the full available width. */
+  isCompact?: boolean;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -20,6 +22,7 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
+  isCompact,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   const selectedColor = usePalette().colorScheme === 'dark' ? 'onPrimary' : 'link';
@@ -35,7 +38,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !isCompact && styles.grow]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
@@ -64,9 +67,10 @@ const useStyles = createStylesHook((palette) => ({
     borderRadius: 12,
     backgroundColor: palette.surfaceVariant,
   },
-  target: { flexGrow: 1, minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, paddingVertical: 6 },
+  grow: { flexGrow: 1 },
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, paddingVertical: 6 },
   segment: {
-    flexGrow: 1,
+    minHeight: 32,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 11,

@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { createStylesHook } from '@/context/theme';
+import { useSheetRegistration } from '@/hooks/use-sheets';
 import { t } from '@/locales/i18n';
 import { applyOpacity } from '@/styles/palettes';
 import { COMPACT_FONT_SCALE, RADII, SCREEN_MARGIN } from '@/styles/tokens';
@@ -33,6 +34,32 @@ interface SheetProps {
   isScrollable?: boolean;
 }
 
+function SheetScrollView({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom + SCREEN_MARGIN;
+  const scrollView = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+
+  // The keyboard shrinks the sheet, which can leave the focused input outside it.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (!content.current) return;
+      TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_x, y) =>
+        scrollView.current?.scrollTo({ y: Math.max(0, y - SCREEN_MARGIN) }),
+      );
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ScrollView ref={scrollView} keyboardShouldPersistTaps="handled">
+      <View ref={content} collapsable={false} style={[styles.content, { paddingBottom }]}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
 /**
  * A bottom sheet that is open for as long as it is mounted. iOS presents one modal at a time, so
  * close a sheet before opening a dialog; the modal has no native animation for the same reason.
@@ -48,6 +75,7 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useSheetRegistration(onClose);
   const offset = useSharedValue(ENTRANCE_DISTANCE);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, SLIDE_ANIMATION)), [offset]);
@@ -114,19 +142,7 @@ export function Sheet({
                 </View>
               </View>
             </GestureDetector>
-            {isScrollable ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[
-                  styles.content,
-                  { paddingBottom: insets.bottom + SCREEN_MARGIN },
-                ]}
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              children
-            )}
+            {isScrollable ? <SheetScrollView>{children}</SheetScrollView> : children}
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

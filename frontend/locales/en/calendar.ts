@@ -4,6 +4,8 @@ export const calendar = {
   systemLabel: 'Calendar system',
   systems: { gregorian: 'Gregorian', coptic: 'Coptic' },
   goToToday: 'Go to today',
+  previousPage: 'Previous page',
+  nextPage: 'Next page',
   search: 'Search',
   openYear: 'Opens the year',
   eventCount_one: '{{count}} event',
