@@ -1,37 +1,42 @@
 import { expect, test } from '@playwright/test';
 
-import { openWidgetHelp } from './scenes/widgets';
-import { launchApp, tapControl } from './support/app';
+import { listWidgetDays } from '../frontend/domain/widgets/widget-days';
+import { WIDGET_KINDS } from '../frontend/domain/widgets/widget-kinds';
+import { createFrame, getContentWidth, WIDGET_METRICS } from '../frontend/widgets/frame';
+import { buildWidgetLayout } from '../frontend/widgets/layouts';
+import { launchApp } from './support/app';
 
-/** Runs in the page: shows each day of 2027 and lists the texts that do not fit their widget. */
-async function inspectYear() {
-  const labels = new Set();
-  const clippedTexts = new Set();
-  for (let day = 1; day <= 365; day++) {
-    window.previewServices.clock.setNow(new Date(Date.UTC(2027, 0, day, 17)).toISOString());
-    window.previewServices.system.setForeground(true);
-    await new Promise((resolve) => setTimeout(resolve));
-    for (const preview of document.querySelectorAll('[aria-label*=" preview: "]')) {
-      if (preview.ariaLabel.startsWith('Lock screen')) continue;
-      if (preview.ariaLabel.startsWith('Coptic day')) labels.add(preview.ariaLabel);
-      for (const text of preview.querySelectorAll('[dir="auto"]')) {
-        const lineHeight = parseFloat(getComputedStyle(text).lineHeight);
-        const isClipped =
-          text.scrollWidth > text.clientWidth ||
-          text.scrollHeight > text.clientHeight + lineHeight / 2 ||
-          text.getBoundingClientRect().bottom > preview.getBoundingClientRect().bottom;
-        if (isClipped) clippedTexts.add(text.textContent);
-      }
-    }
-  }
-  return { dayCount: labels.size, clippedTexts: [...clippedTexts] };
+/** Lists the text nodes under `node`, each with the width that it has to fit. */
+function listTexts(node, width) {
+  if (node.type === 'text') return [{ ...node, width }];
+  const children = node.children ?? [];
+  const columnCount = node.type === 'row' ? children.filter(({ flex }) => flex).length : 1;
+  const columnWidth = (width - (columnCount - 1) * WIDGET_METRICS.rowGap) / columnCount;
+  return children.flatMap((child) => listTexts(child, columnWidth));
 }
 
-for (const size of ['Small', 'Medium']) {
-  test(`no text of a ${size} widget is clipped on any day of a year`, async ({ page }) => {
+/** Runs in the page, where the app has loaded its fonts. */
+function listClippedTexts(texts) {
+  const elements = texts.map(({ text, width, fontSize, lineHeight, fontFamily }) => {
+    const element = document.body.appendChild(document.createElement('div'));
+    element.style.cssText = `width: ${width}px; font: ${fontSize}px/${lineHeight}px ${fontFamily}`;
+    element.textContent = text;
+    return element;
+  });
+  return texts.filter(({ lineHeight, maxLines }, index) => {
+    const { scrollWidth, clientWidth, clientHeight } = elements[index];
+    return scrollWidth > clientWidth || clientHeight > lineHeight * maxLines;
+  });
+}
+
+for (const [size, width] of Object.entries({ small: 150, wide: 280 })) {
+  test(`the text of the narrowest ${size} widgets fits on every day of 2027`, async ({ page }) => {
+    const frame = createFrame(width, 150, 1);
+    const entries = [null, ...listWidgetDays('2027-01-01').map((day) => ({ day, events: [] }))];
+    const texts = entries
+      .flatMap((entry) => WIDGET_KINDS.map((kind) => buildWidgetLayout(kind, entry, frame)))
+      .flatMap(({ content }) => listTexts(content, getContentWidth(frame)));
     await launchApp(page);
-    await openWidgetHelp(page);
-    await tapControl(page, size, 'radio');
-    expect(await page.evaluate(inspectYear)).toEqual({ dayCount: 365, clippedTexts: [] });
+    expect(await page.evaluate(listClippedTexts, texts)).toEqual([]);
   });
 }
