@@ -36,9 +36,6 @@ export interface WidgetLayout {
   content: StackNode;
 }
 
-/** An upper estimate of Literata's mean character width, as a fraction of the font size. */
-const SERIF_CHARACTER_WIDTH = 0.58;
-
 export const SPACER: StackNode = { type: 'column', flex: 1, children: [] };
 
 export function createCaption(text: string, color: ColorName, maxLines = 1): TextNode {
@@ -51,17 +48,24 @@ export function createLabel(text: string): TextNode {
   return { type: 'text', text, color: 'text', maxLines: 1, ...font };
 }
 
-/** Returns Infinity if a word of `text` is longer than `lineLength` characters. */
-function countWrappedLines(text: string, lineLength: number): number {
+/** An upper estimate, in ems, of the width of `text` in Literata. Widgets cannot measure text. */
+function estimateWidth(text: string): number {
+  const narrowCount = text.match(/[ ,fijlt]/g)?.length ?? 0;
+  const wideCount = text.match(/[A-Zmw]/g)?.length ?? 0;
+  return 0.62 * text.length + 0.25 * (wideCount - narrowCount);
+}
+
+/** Returns Infinity if a word of `text` is wider than `lineWidth` ems. */
+function countWrappedLines(text: string, lineWidth: number): number {
   let lineCount = 1;
-  let usedLength = 0;
-  for (const { length } of text.split(' ')) {
-    if (length > lineLength) return Infinity;
-    if (usedLength + length > lineLength) {
+  let line = '';
+  for (const word of text.split(' ')) {
+    if (estimateWidth(word) > lineWidth) return Infinity;
+    if (estimateWidth(line + word) > lineWidth) {
       lineCount += 1;
-      usedLength = 0;
+      line = '';
     }
-    usedLength += length + 1;
+    line += `${word} `;
   }
   return lineCount;
 }
@@ -72,9 +76,9 @@ export function createTitle(
   color: ColorName,
   { fontSize, width, height }: { fontSize: number; width: number; height: number },
 ): TextNode {
-  const lineHeight = fontSize + 5;
+  const lineHeight = fontSize + 4;
   const maxLines = Math.floor(height / lineHeight);
-  if (countWrappedLines(text, width / (fontSize * SERIF_CHARACTER_WIDTH)) > maxLines)
+  if (countWrappedLines(text, width / fontSize) > maxLines)
     return createTitle(text, color, { fontSize: fontSize - 1, width, height });
   const fontFamily = FONTS.serifSemibold;
   return { type: 'text', text, color, fontFamily, fontSize, lineHeight, maxLines };

@@ -13,7 +13,7 @@ export const widgets = {
   until: 'Until {{end}}',
   publishFailed: 'Your widgets couldn’t be updated. Free some space on this phone.',
   help: {
-    subtitle: 'The Church’s day and yours, at a glance',
+    subtitle: 'Your day at a glance',
     sizeLabel: 'Widget size',
     sizes: { small: 'Small', medium: 'Medium' },
     preview: '{{name}} preview: {{content}}',
@@ -25,7 +25,7 @@ export const widgets = {
     steps: {
       ios: [
         'Touch and hold an empty part of the home screen.',
-        'Tap Edit, then Add Widget. On older iPhones, tap +.',
+        'Tap Edit, then Add Widget. On older iPhones, tap the plus sign.',
         'Choose Nofri, swipe to a widget and size, then tap Add Widget.',
       ],
       android: [
