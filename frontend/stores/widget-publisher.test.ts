@@ -1,8 +1,10 @@
+import { createFakeAccountServices } from '@nofri/dev/fakes/account';
 import { createFakeCoreServices } from '@nofri/dev/fakes/services';
 import { createFakeWidgets } from '@nofri/dev/fakes/widgets';
 import { buildCalendar, buildEvent } from '@nofri/dev/sample-data/builders';
 import { seedStorage } from '@nofri/dev/sample-data/seed-storage';
 
+import { loadAccountStores } from './account/account-stores';
 import { loadCoreStores } from './core-stores';
 import { startDeviceUpdates } from './device-store';
 import { startWidgetPublisher } from './widget-publisher';
@@ -17,7 +19,11 @@ const addEvent = (title) =>
 beforeEach(async () => {
   jest.useFakeTimers();
   services = { ...createFakeCoreServices(), widgets: createFakeWidgets() };
-  await seedStorage(services.storage, { calendars: [buildCalendar()], events: [buildEvent()] });
+  await seedStorage(services.storage, {
+    account: {},
+    calendars: [buildCalendar({ kind: 'synced' })],
+    events: [buildEvent()],
+  });
   core = await loadCoreStores(services);
   startDeviceUpdates(services, core.device);
   stopPublisher = startWidgetPublisher(services, core);
@@ -48,6 +54,13 @@ test('publishes without delay when the app leaves the foreground', async () => {
 
 test('removes the events of a calendar that becomes hidden', async () => {
   await core.calendars.getState().updateCalendar('personal', { hidden: true });
+  await waitForPublish();
+  expect(listTitles()).toEqual([]);
+});
+
+test('removes the account’s events after sign-out', async () => {
+  const { account } = await loadAccountStores({ account: createFakeAccountServices() }, core);
+  await account.getState().signOut();
   await waitForPublish();
   expect(listTitles()).toEqual([]);
 });
