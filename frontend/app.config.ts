@@ -73,6 +73,7 @@ export function createAppConfig(frontendPath: '.' | '../frontend'): ExpoConfig {
       ...listGoogleSignInPlugins(settings.GOOGLE_IOS_CLIENT_ID),
       ['@bacons/apple-targets', { root: `${frontendPath}/targets` }],
       ['react-native-android-widget', createAndroidWidgetOptions(assetDirectory)],
+      `${frontendPath}/plugins/with-android-links.ts`,
       `${frontendPath}/plugins/with-android-permissions.ts`,
       `${frontendPath}/plugins/with-android-storage.ts`,
       `${frontendPath}/plugins/with-deferred-messaging.ts`,

@@ -10,6 +10,7 @@ import { FONTS } from '@/styles/tokens';
 import { setUpPrebuild } from './prebuild';
 
 const MAIN_DIRECTORY = 'android/app/src/main';
+const ACTIVITY_PATH = `${MAIN_DIRECTORY}/java/app/nofri/calendar/MainActivity.kt`;
 
 describe.each(['frontend', 'dev'] as const)('the Android project of %s/', (workspace) => {
   const { resolvePath, readText } = setUpPrebuild({ workspace, platform: 'android' });
@@ -57,6 +58,18 @@ describe.each(['frontend', 'dev'] as const)('the Android project of %s/', (works
 
   test('opens nofri:// links', async () => {
     expect(AndroidConfig.Scheme.getSchemesFromManifest(await readManifest())).toContain('nofri');
+  });
+
+  test('clears the link of a recreated activity before React Native starts', () => {
+    expect(readText(ACTIVITY_PATH)).toMatch(
+      /fun onCreate\(savedInstanceState[^}]*intent\.data = null[^}]*super\.onCreate/,
+    );
+  });
+
+  test('retains a link that arrives while React Native starts', () => {
+    expect(readText(ACTIVITY_PATH).match(/fun onNewIntent[^}]*/g)).toEqual([
+      expect.stringContaining('setIntent(intent)'),
+    ]);
   });
 
   test('has the notification icon', () => {
