@@ -1,4 +1,5 @@
 import type { EventContent } from '@nofri/contracts/event';
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
 import { useStores } from '@/context/runtime';
@@ -26,6 +27,7 @@ export function useEditorActions(
   target: EditTarget | undefined,
   hasUnsavedChanges: boolean,
 ): EditorActions {
+  const navigation = useNavigation();
   const { calendars, events, settings } = useStores();
   const { requestChoice, showToast, showSaveError } = useOverlay();
   const { writeContent, writeDeletion } = useEventWrites();
@@ -41,7 +43,9 @@ export function useEditorActions(
     isLocked.current = true;
     setIsBusy(true);
     setFailedAction(null);
-    if (await perform().catch(() => setFailedAction(action))) return closeEditor();
+    const isCompleted = await perform().catch(() => setFailedAction(action));
+    // Without focus, going back would close another screen.
+    if (isCompleted && navigation.isFocused()) return closeEditor();
     isLocked.current = false;
     setIsBusy(false);
   }

@@ -26,13 +26,13 @@ export function useEventWrites(): EventWrites {
   const { showToast, showSaveError } = useOverlay();
   // Every attempt uses the same id, so a retry overwrites the record of a partly failed write.
   const [newId] = useState(createId);
-  const isNewRecordCommitted = useRef(false);
+  const isNewRecordOrphaned = useRef(false);
 
-  const removeUncommittedRecord = useEffectEvent(() => {
-    if (isNewRecordCommitted.current || !findEvent(newId)) return;
+  const removeOrphanedRecord = useEffectEvent(() => {
+    if (!isNewRecordOrphaned.current || !findEvent(newId)) return;
     applyChanges({ upserts: [], removedIds: [newId] }).catch(showSaveError);
   });
-  useEffect(() => () => removeUncommittedRecord(), []);
+  useEffect(() => () => removeOrphanedRecord(), []);
 
   function getEditContext(): EditContext {
     return { now: new Date(clock.getNow()).toISOString(), newId };
@@ -54,8 +54,14 @@ export function useEventWrites(): EventWrites {
       const changes = currentEvent
         ? saveDraft(target, currentEvent, content, scope, getEditContext())
         : createEvent(content, getEditContext());
-      await applyChanges(changes, { baseEvent: target?.baseEvent, shouldNotify: !target });
-      isNewRecordCommitted.current = changes.upserts.some(({ id }) => id === newId);
+      const options = { baseEvent: target?.baseEvent, shouldNotify: !target };
+      // False during the write: the editor can unmount before the write completes.
+      isNewRecordOrphaned.current = false;
+      await applyChanges(changes, options).catch((error: unknown) => {
+        isNewRecordOrphaned.current = true;
+        throw error;
+      });
+      isNewRecordOrphaned.current = changes.upserts.every(({ id }) => id !== newId);
     },
     async writeDeletion(scope, { baseEvent, occurrenceDate }) {
       const event = findEvent(baseEvent.id);

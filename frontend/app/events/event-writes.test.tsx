@@ -155,6 +155,25 @@ test.each([
   expect(await describeMarch(services)).toBe(expected);
 });
 
+test('closing the editor between the two writes of a move keeps the event', async () => {
+  const services = await openEditor({}, { seed: { settings: { lastCalendarId: 'family' } } });
+  const { setItem } = services.storage;
+  let resumeWrite;
+  const resumption = new Promise((resolve) => (resumeWrite = resolve));
+  jest
+    .spyOn(services.storage, 'setItem')
+    .mockImplementationOnce(setItem)
+    .mockImplementationOnce((key, value) => resumption.then(() => setItem(key, value)));
+
+  await pressControl('Calendar, Personal');
+  await pressControl('Family', 'radio');
+  for (const name of ['Save', 'Cancel', 'Discard']) await pressControl(name);
+  expect(await listStoredEvents(services)).toHaveLength(2);
+  resumeWrite();
+  await advanceTime();
+  expect(await listStoredEvents(services)).toMatchObject([{ calendarId: 'family' }]);
+});
+
 test('a failed deletion shows an error and keeps the editor open', async () => {
   const services = await openEditor();
   services.storage.remainingWriteCount = 0;
