@@ -3,8 +3,8 @@ import { expect } from '@playwright/test';
 /** 09:41 on Saturday 30 January 2027 in New York. */
 const DEFAULT_NOW = '2027-01-30T14:41:00Z';
 
-/** Opens the preview with `options` (see `PreviewOptions`), without waiting for a screen. */
-export async function loadPreview(page, options = {}) {
+/** Opens the preview with `options` (see `PreviewOptions`). */
+export async function launchApp(page, options = {}) {
   await page.addInitScript(
     (previewOptions) => {
       window.previewOptions = previewOptions;
@@ -12,10 +12,6 @@ export async function loadPreview(page, options = {}) {
     { now: DEFAULT_NOW, ...options },
   );
   await page.goto('/');
-}
-
-export async function launchApp(page, options = {}) {
-  await loadPreview(page, options);
   await expect(page.getByRole('button').first()).toBeVisible();
 }
 
