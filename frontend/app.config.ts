@@ -77,6 +77,7 @@ export function createAppConfig(frontendPath: '.' | '../frontend'): ExpoConfig {
       `${frontendPath}/plugins/with-android-permissions.ts`,
       `${frontendPath}/plugins/with-android-storage.ts`,
       `${frontendPath}/plugins/with-deferred-messaging.ts`,
+      `${frontendPath}/plugins/with-private-widget-images.ts`,
     ],
     experiments: { reactCompiler: true },
     extra: {

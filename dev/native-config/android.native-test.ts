@@ -109,6 +109,23 @@ describe.each(['frontend', 'dev'] as const)('the Android project of %s/', (works
     },
   );
 
+  test('replaces the widget image provider that every app can read', async () => {
+    expect(await readApplication()).toMatchObject({
+      provider: [
+        {
+          $: {
+            'android:name': 'com.reactnativeandroidwidget.RNWidgetImageProvider',
+            'tools:node': 'remove',
+          },
+        },
+        { $: { 'android:name': 'app.nofri.widgets.LauncherImageProvider' } },
+      ],
+    });
+    expect(
+      readText(`${MAIN_DIRECTORY}/java/app/nofri/widgets/LauncherImageProvider.java`),
+    ).toContain('package app.nofri.widgets;');
+  });
+
   test('raises the size limit of AsyncStorage', () => {
     expect(readText('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=256$/m);
   });
