@@ -1,4 +1,4 @@
-import { buildEvent } from '@nofri/dev/testing/builders';
+import { buildEvent } from '@nofri/dev/sample-data/builders';
 
 import { eventRecordSchema } from './event';
 

@@ -1,5 +1,5 @@
 import { MERGE_FIELDS } from '@nofri/contracts/documents';
-import { buildEvent } from '@nofri/dev/testing/builders';
+import { buildEvent } from '@nofri/dev/sample-data/builders';
 
 export function buildStamps(overrides = {}) {
   return { ...Object.fromEntries(MERGE_FIELDS.map((field) => [field, 1000])), ...overrides };

@@ -10,6 +10,7 @@ import {
   getTimePart,
   MINUTES_PER_DAY,
 } from '../dates/wall-time';
+import { ALL_DAY_REMINDER_TIME } from '../events/schedule';
 import { parseCount } from './parse-count';
 
 export const REMINDER_UNITS = ['minutes', 'hours', 'days', 'weeks'] as const;
@@ -24,7 +25,6 @@ export interface ReminderFormat {
 const UNIT_MINUTES = { minutes: 1, hours: 60, days: MINUTES_PER_DAY, weeks: 7 * MINUTES_PER_DAY };
 const TIMED_PRESETS = [0, 5, 10, 15, 30, 60, 120, 1440, 10_080];
 const ALL_DAY_PRESETS = [0, 900, 1440, 2880, 10_080];
-const ALL_DAY_REMINDER_TIME = '09:00';
 const REFERENCE_DATE = '2000-01-01';
 
 /** The offsets in minutes that the editor offers, without those already in `reminders`. */

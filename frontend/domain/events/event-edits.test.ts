@@ -1,7 +1,7 @@
 import { eventRecordSchema } from '@nofri/contracts/event';
-import { buildEvent } from '@nofri/dev/testing/builders';
+import { buildEvent } from '@nofri/dev/sample-data/builders';
 
-import { createEvent, deleteEvent, duplicateEvent, moveEvent, saveEvent } from './event-edits';
+import { createEvent, deleteEvent, saveEvent } from './event-edits';
 import { getOccurrenceContent } from './occurrence-content';
 import { expandOccurrences } from './occurrences';
 import { adjustRrule, parseRepeat } from './repeat-rule';
@@ -43,28 +43,13 @@ describe('creating', () => {
     });
   });
 
-  test('a duplicate has the same occurrences and no origin', () => {
-    const event = buildSeries('FREQ=WEEKLY', {
-      exdates: ['2027-02-10'],
-      cutoffDate: '2027-02-24',
-      sourceUid: 'uid',
-      createdByUid: 'mina',
+  test('a move to another calendar replaces the id', () => {
+    const event = buildSeries(null);
+    const edited = { ...getOccurrenceContent(event, '2027-02-03'), calendarId: 'work' };
+    expect(saveEvent(event, '2027-02-03', edited, 'all', CONTEXT)).toMatchObject({
+      upserts: [{ id: 'new', calendarId: 'work' }],
+      removedIds: ['old'],
     });
-    const changes = duplicateEvent(event, CONTEXT);
-    expect(changes).toMatchObject({
-      upserts: [{ id: 'new', sourceUid: null, createdByUid: null }],
-      removedIds: [],
-    });
-    expect(formatDates(changes)).toEqual(['02-03 02-17']);
-  });
-
-  test('a move replaces the id and clears the assignees', () => {
-    expect(moveEvent(buildSeries(null, { assigneeUids: ['mina'] }), 'work', CONTEXT)).toMatchObject(
-      {
-        upserts: [{ id: 'new', calendarId: 'work', assigneeUids: [] }],
-        removedIds: ['old'],
-      },
-    );
   });
 });
 

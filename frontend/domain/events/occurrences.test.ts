@@ -1,4 +1,4 @@
-import { buildEvent } from '@nofri/dev/testing/builders';
+import { buildEvent } from '@nofri/dev/sample-data/builders';
 import { readTsv } from '@nofri/dev/testing/read-tsv';
 
 import { expandOccurrences, getLastCoveredDate, groupOccurrencesByDate } from './occurrences';

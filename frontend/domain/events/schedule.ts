@@ -21,3 +21,6 @@ export function moveSchedule(schedule: Schedule, startDate: IsoDate): Schedule {
   const endDate = spanDays === 0 ? startDate : addDays(startDate, spanDays);
   return { allDay, start: startDate + start.slice(10), end: endDate + end.slice(10), tz };
 }
+
+/** An all-day event's reminders count back from this time on its first day. */
+export const ALL_DAY_REMINDER_TIME = '09:00';

@@ -16,6 +16,7 @@ import {
   MAX_ZONE_SHIFT_DAYS,
   type Occurrence,
 } from '../events/occurrences';
+import { ALL_DAY_REMINDER_TIME } from '../events/schedule';
 import { findNextOccurrenceDate } from '../events/series-dates';
 import { memoize } from '../memoize';
 import type { PlanningTime } from './planned-notification';
@@ -31,8 +32,6 @@ interface LeadGroup {
   leadMinutes: number;
   events: EventRecord[];
 }
-
-const ALL_DAY_REFERENCE_TIME = '09:00';
 
 /** Search windows end this many days from now, so that a full calendar expands only a few days. */
 const WINDOW_END_DAYS = [2, 8, 32, 128, 366];
@@ -58,7 +57,7 @@ function getReminderInstant(
 ): Instant {
   if (event.allDay) {
     // Wall-clock arithmetic keeps a whole-day lead at 09:00 across a DST transition.
-    const referenceTime = buildWallTime(occurrenceDate, ALL_DAY_REFERENCE_TIME);
+    const referenceTime = buildWallTime(occurrenceDate, ALL_DAY_REMINDER_TIME);
     return toInstant(addMinutes(referenceTime, -leadMinutes), timeZone);
   }
   // `Occurrence.start` is ambiguous during the hour that DST repeats in the device's zone.

@@ -1,1 +1,0 @@
-export { buildCalendar, buildEvent } from '../sample-data/builders';
