@@ -7,8 +7,8 @@ import { getDatePart } from '../dates/wall-time';
 import { getLastCoveredDate } from '../events/occurrences';
 import { parseEnding } from '../events/repeat-ending';
 import { moveSchedule } from '../events/schedule';
-import { listOccurrenceDates } from '../events/series-dates';
-import { mapInSteps, type Steps } from '../steps';
+import { findPreviousOccurrenceDate, listOccurrenceDates } from '../events/series-dates';
+import type { Steps } from '../steps';
 
 function isEndless(event: EventRecord): boolean {
   return (
@@ -19,8 +19,12 @@ function isEndless(event: EventRecord): boolean {
 function findLastDate(event: EventRecord): IsoDate {
   if (!event.rrule) return getLastCoveredDate(event);
   const startDate = getDatePart(event.start);
-  const dates = listOccurrenceDates(event, { startDate, endDate: LAST_SUPPORTED_DATE });
-  return getLastCoveredDate(moveSchedule(event, dates.at(-1) ?? startDate));
+  // COUNT needs one expansion from the start. Any other ending is searched from its last date.
+  const lastDate =
+    parseEnding(event.rrule, event).type === 'count'
+      ? listOccurrenceDates(event, { startDate, endDate: LAST_SUPPORTED_DATE }).at(-1)
+      : findPreviousOccurrenceDate(event, LAST_SUPPORTED_DATE);
+  return getLastCoveredDate(moveSchedule(event, lastDate ?? startDate));
 }
 
 /** Returns "3 February 2027 to 9 May 2027" or "3 February 2027 onwards". `events` is not empty. */
@@ -32,8 +36,12 @@ export function* describeDateSpan(events: readonly EventRecord[]): Steps<string>
   const start = formatDate(getDatePart(firstStart), 'dayMonthYear');
   if (events.some(isEndless)) return t('transfer.dateSpan.endless', { start });
 
-  const lastDates = yield* mapInSteps(events, findLastDate);
-  const lastDate = lastDates.reduce((max, date) => (date > max ? date : max), FIRST_SUPPORTED_DATE);
+  let lastDate = FIRST_SUPPORTED_DATE;
+  for (const [index, event] of events.entries()) {
+    const date = findLastDate(event);
+    if (date > lastDate) lastDate = date;
+    if (event.rrule) yield (index + 1) / events.length;
+  }
   const end = formatDate(lastDate, 'dayMonthYear');
   return start === end ? start : t('transfer.dateSpan.bounded', { start, end });
 }

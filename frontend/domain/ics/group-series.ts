@@ -97,6 +97,7 @@ function omitSeriesParts(events: IcsComponent[]): IcsComponent[] {
       .filter(({ lines }) => lines.has(ORIGINAL_RULE_PROPERTY))
       .map((event) => readOptionalValue(event, 'UID')),
   );
+  if (originalUids.size === 0) return events;
   return events.filter(
     (event) =>
       !event.lines.has(PART_OF_PROPERTY) ||
@@ -108,18 +109,14 @@ export function* groupSeries(
   calendar: IcsComponent,
   context: ReadContext,
 ): Steps<SeriesComponents[]> {
-  const entries = yield* mapInSteps(
-    omitSeriesParts(listEventComponents(calendar, context)),
-    (component) => ({
-      component,
-      uid: readOptionalValue(component, 'UID') || getFingerprint(component),
-    }),
+  const events = omitSeriesParts(listEventComponents(calendar, context));
+  yield 0;
+  const eventsByUid = groupItems(
+    events,
+    (event) => readOptionalValue(event, 'UID') || getFingerprint(event),
   );
-  return [...groupItems(entries, ({ uid }) => uid).values()].flatMap((group) =>
-    listSeries(
-      group[0].uid,
-      group.map(({ component }) => component),
-      context,
-    ),
+  const seriesLists = yield* mapInSteps([...eventsByUid], ([uid, components]) =>
+    listSeries(uid, components, context),
   );
+  return seriesLists.flat();
 }

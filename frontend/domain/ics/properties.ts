@@ -1,5 +1,7 @@
 import ICAL from 'ical.js';
 
+import { memoize } from '../memoize';
+
 /** Holds the RSCALE rule of an exported series, whose RRULE is a Gregorian equivalent. */
 export const ORIGINAL_RULE_PROPERTY = 'X-NOFRI-REPEAT';
 
@@ -20,7 +22,7 @@ export interface IcsComponent {
 
 export interface IcsProperty {
   /** Keyed by lower-case name. */
-  parameters: Partial<Record<string, string>>;
+  parameters: Readonly<Partial<Record<string, string>>>;
   value: string;
 }
 
@@ -36,14 +38,27 @@ const TEXT_DESIGN = {
   value: { text: TEXT_TYPE, unknown: TEXT_TYPE },
 };
 
+const NO_PARAMETERS: IcsProperty['parameters'] = {};
+
+/** `prefix` is a line up to its value, such as "DTSTART;VALUE=DATE:". A file has few distinct ones. */
+const parseParameters = memoize(
+  (prefix: string): IcsProperty['parameters'] => ICAL.parse.property(prefix, TEXT_DESIGN)[1],
+);
+
+/** `line` has no quoted parameter, so its first colon starts the value. */
+function parseValue(line: string): string {
+  const text = line.slice(line.indexOf(':') + 1);
+  return (text.includes('\\') ? TEXT_TYPE.fromICAL(text) : text).trim();
+}
+
 /** Throws when the parameters of `line` are malformed. */
 function parseProperty(line: string): IcsProperty {
-  // Most lines have neither parameters nor escapes.
-  if (!line.includes(';') && !line.includes('\\')) {
-    return { parameters: {}, value: line.slice(line.indexOf(':') + 1).trim() };
-  }
-  const jcalProperty = ICAL.parse.property(line, TEXT_DESIGN);
-  return { parameters: jcalProperty[1], value: jcalProperty[3].trim() };
+  if (!line.includes(';')) return { parameters: NO_PARAMETERS, value: parseValue(line) };
+  const prefix = line.slice(0, line.indexOf(':') + 1);
+  if (!prefix.includes('"'))
+    return { parameters: parseParameters(prefix), value: parseValue(line) };
+  const [, parameters, , value] = ICAL.parse.property(line, TEXT_DESIGN);
+  return { parameters, value: value.trim() };
 }
 
 /** Omits properties whose value is empty. */
@@ -61,8 +76,9 @@ export function findProperty(component: IcsComponent, name: string): IcsProperty
 
 /** Returns '' when the property is absent. */
 export function readValue(component: IcsComponent, name: string): string {
-  const lines = component.lines.get(name);
-  return lines ? parseProperty(lines[0]).value : '';
+  const line = component.lines.get(name)?.[0];
+  if (!line) return '';
+  return line.includes(';') ? parseProperty(line).value : parseValue(line);
 }
 
 /** Returns '' when the property is absent or malformed. For values that an event can do without. */

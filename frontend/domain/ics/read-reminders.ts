@@ -1,14 +1,24 @@
 import { LIMITS } from '@nofri/contracts/limits';
 import ICAL from 'ical.js';
 
+import { FIRST_SUPPORTED_DATE } from '../dates/iso-date';
 import { buildWallTime, countMinutesBetween, MINUTES_PER_DAY } from '../dates/wall-time';
-import { countSpanDays, type Schedule } from '../events/schedule';
+import { ALL_DAY_REMINDER_TIME, countSpanDays, type Schedule } from '../events/schedule';
+import { memoize } from '../memoize';
 import { parseDateValue, toZoneWallTime } from './date-values';
 import { findProperty, type IcsComponent, type IcsProperty, readOptionalValue } from './properties';
 import type { ReadContext } from './read-context';
 
-/** The app counts an all-day event's reminders from 09:00, and iCalendar from 00:00. */
-export const ALL_DAY_REMINDER_OFFSET = 9 * 60;
+/** The minutes from 00:00, where iCalendar anchors an all-day alarm, to `ALL_DAY_REMINDER_TIME`. */
+export const ALL_DAY_REMINDER_OFFSET = countMinutesBetween(
+  buildWallTime(FIRST_SUPPORTED_DATE, '00:00'),
+  buildWallTime(FIRST_SUPPORTED_DATE, ALL_DAY_REMINDER_TIME),
+);
+
+/** The alarms of a file share few distinct durations. */
+const parseDurationMinutes = memoize((duration: string): number =>
+  Math.round(ICAL.Duration.fromString(duration).toSeconds() / 60),
+);
 
 function countDurationMinutes(schedule: Schedule): number {
   return schedule.allDay
@@ -25,8 +35,7 @@ function countMinutesBeforeStart(
   const value = trigger.value.toUpperCase();
   if (value.includes('P')) {
     const isFromEnd = trigger.parameters.related?.toUpperCase() === 'END';
-    const minutesAfterAnchor = Math.round(ICAL.Duration.fromString(value).toSeconds() / 60);
-    return 0 - minutesAfterAnchor - (isFromEnd ? countDurationMinutes(schedule) : 0);
+    return 0 - parseDurationMinutes(value) - (isFromEnd ? countDurationMinutes(schedule) : 0);
   }
   const triggerTime = parseDateValue(trigger, component, context);
   return countMinutesBetween(
@@ -35,7 +44,7 @@ function countMinutesBeforeStart(
   );
 }
 
-/** A trigger of whole days, or one later on the event's first day, fires at 09:00. */
+/** A trigger of whole days, or one later on the first day, fires at `ALL_DAY_REMINDER_TIME`. */
 function toAllDayReminder(minutesBeforeMidnight: number): number {
   if (minutesBeforeMidnight % MINUTES_PER_DAY === 0) return minutesBeforeMidnight;
   const minutes = minutesBeforeMidnight + ALL_DAY_REMINDER_OFFSET;

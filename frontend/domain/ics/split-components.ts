@@ -20,10 +20,11 @@ function findChunkEnd(text: string, minIndex: number): number {
 /** Unfolds lines that end in CRLF, LF or CR, and omits blank ones. */
 function listContentLines(chunk: string): string[] {
   const lines: string[] = [];
-  for (const line of chunk.replaceAll('\r', '\n').split('\n').filter(Boolean)) {
-    const isContinuation = lines.length > 0 && (line[0] === ' ' || line[0] === '\t');
+  for (const line of chunk.replaceAll('\r\n', '\n').replaceAll('\r', '\n').split('\n')) {
+    const firstCharacter = line.charAt(0);
+    const isContinuation = (firstCharacter === ' ' || firstCharacter === '\t') && lines.length > 0;
     if (isContinuation) lines[lines.length - 1] += line.slice(1);
-    else lines.push(line);
+    else if (line) lines.push(line);
   }
   return lines;
 }

@@ -79,8 +79,8 @@ describe('reading', () => {
 describe('writing', () => {
   test('replaces each shard once and reports progress', async () => {
     const onProgress = jest.fn();
-    await importText(generateIcsFile(1200), {}, onProgress);
-    expect(listEvents()).toHaveLength(1200);
+    await importText(generateIcsFile(2400), {}, onProgress);
+    expect(listEvents()).toHaveLength(2400);
     expect(new Set(services.storage.writtenKeys).size).toBe(services.storage.writtenKeys.length);
     expect(onProgress.mock.calls).toEqual([[1 / 3], [2 / 3], [1]]);
   });

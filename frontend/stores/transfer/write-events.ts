@@ -5,7 +5,7 @@ import { groupItems } from '@/domain/group-items';
 import { EVENTS_FORMAT, type EventsStore } from '../events-store';
 import { type ProgressListener, yieldToInterface } from './run-steps-async';
 
-const MIN_BATCH_SIZE = 500;
+const MIN_BATCH_SIZE = 1000;
 
 /** A write replaces every shard that it touches, so each shard belongs to one batch only. */
 function listBatches(records: readonly EventRecord[]): EventRecord[][] {
@@ -28,10 +28,8 @@ export async function writeEvents(
 ): Promise<void> {
   const { findEvent } = events.getState();
   // The store reads new and existing records in one write as the two halves of a split series.
-  const batches = [
-    ...listBatches(records.filter(({ id }) => !findEvent(id))),
-    ...listBatches(records.filter(({ id }) => findEvent(id))),
-  ];
+  const groups = groupItems(records, ({ id }) => (findEvent(id) ? 'existing' : 'new'));
+  const batches = ['new', 'existing'].flatMap((kind) => listBatches(groups.get(kind) ?? []));
   for (const [index, upserts] of batches.entries()) {
     await events.getState().applyChanges({ upserts, removedIds: [] });
     onProgress((index + 1) / batches.length);
