@@ -49,13 +49,15 @@ function SkippedEventsRow({ file }: { file: CalendarFile }): ReactNode {
 
 export function ImportPreview({ header, file, form }: ImportPreviewProps): ReactNode {
   const storedEvents = useAppStore('events', (state) => state.events);
-  const { additions, updates, otherCalendarCount } = planImport(
+  const { additions, updates, seriesUpdates, otherCalendarCount } = planImport(
     file.events,
     storedEvents,
     form.options,
   );
-  const writeCount = additions.length + updates.length;
-  const unchangedCount = file.events.length - writeCount;
+  const changedCount = additions.length + updates.length;
+  const unchangedCount = file.events.length - changedCount;
+  // After a failed write, only the series of a moved occurrence may be left to update.
+  const writeCount = changedCount || seriesUpdates.length;
   return (
     <Screen
       header={header}

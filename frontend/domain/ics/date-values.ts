@@ -13,10 +13,10 @@ import type { ReadContext } from './read-context';
 
 /** A DATE or DATE-TIME value, to the minute. */
 export interface DateValue {
-  /** At 00:00 when `isDate`. */
   wallTime: WallTime;
+  /** Also true for VALUE=DATE with a time, which `toAllDayDate` reads. */
   isDate: boolean;
-  /** Null for a date and for a floating time. */
+  /** Null for a plain date and for a floating time. */
   zone: string | null;
 }
 
@@ -75,12 +75,13 @@ export function parseDateValue(
     return { wallTime: buildWallTime(date, '00:00'), isDate: true, zone: null };
 
   const wallTime = buildWallTime(date, parseTimePart(value));
-  if (value.endsWith('Z')) return { wallTime, isDate: false, zone: 'UTC' };
+  const isDate = parameters.value === 'date';
+  if (value.endsWith('Z')) return { wallTime, isDate, zone: 'UTC' };
   const zone = parameters.tzid
     ? context.zones.resolveZone(parameters.tzid, Number(date.slice(0, 4)))
     : null;
   if (parameters.tzid && !zone) context.reportAdjustment(component, 'unknownZone');
-  return { wallTime, isDate: false, zone };
+  return { wallTime, isDate, zone };
 }
 
 export function toZoneWallTime({ wallTime, zone }: DateValue, targetZone: string): WallTime {

@@ -67,17 +67,17 @@ function listAlarms({ reminders, allDay, title }: EventRecord): JcalComponent[] 
   });
 }
 
-/** Returns the VEVENT components of `event`. The UID of the first is the event's id. */
-export function formatEvent(event: EventRecord, now: string): string[] {
+/** Returns the VEVENT components of `event`. The first has the UID `uid`. */
+export function formatEvent(event: EventRecord, uid: string, now: string): string[] {
   const { parts, originalRrule } = toPortableSeries(event);
   return parts.map((part, index) => {
     const properties = [
-      buildTextProperty('uid', index === 0 ? event.id : `${event.id}-${index + 1}`),
+      buildTextProperty('uid', index === 0 ? uid : `${uid}-${index + 1}`),
       ...listScheduleProperties(moveSchedule(event, part.startDate)),
       ...listRecurrenceProperties(event, part),
       ...listContentProperties(event, now),
     ];
-    if (index > 0) properties.push(buildTextProperty(PART_OF_PROPERTY, event.id));
+    if (index > 0) properties.push(buildTextProperty(PART_OF_PROPERTY, uid));
     else if (originalRrule)
       properties.push(buildTextProperty(ORIGINAL_RULE_PROPERTY, originalRrule));
     return formatComponent(['vevent', properties, listAlarms(event)]);

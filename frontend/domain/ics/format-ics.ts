@@ -26,6 +26,13 @@ function* formatTimeZones(events: readonly EventRecord[], now: string): Steps<st
   return definitions;
 }
 
+/** An imported event keeps its UID, so that its source recognises it. Further copies use their ids. */
+function createUidLookup(events: readonly EventRecord[]): (event: EventRecord) => string {
+  const idsByUid = new Map(events.map(({ id, sourceUid }) => [sourceUid, id]));
+  for (const { id } of events) idsByUid.set(id, id);
+  return ({ id, sourceUid }) => (sourceUid && idsByUid.get(sourceUid) === id ? sourceUid : id);
+}
+
 /** Returns an RFC 5545 file. `now` is an ISO instant. */
 export function* formatIcs(
   calendarName: string,
@@ -38,8 +45,9 @@ export function* formatIcs(
     buildTextProperty('X-WR-CALNAME', calendarName),
   ];
   const zoneTexts = yield* scaleSteps(formatTimeZones(events, now), 0, 0.1);
+  const getUid = createUidLookup(events);
   const eventTexts = yield* scaleSteps(
-    mapInSteps(events, (event) => formatEvent(event, now)),
+    mapInSteps(events, (event) => formatEvent(event, getUid(event), now)),
     0.1,
     1,
   );

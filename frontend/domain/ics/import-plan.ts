@@ -1,9 +1,10 @@
 import type { EventRecord } from '@nofri/contracts/event';
 import { LIMITS } from '@nofri/contracts/limits';
 
-import { getDatePart } from '../dates/wall-time';
+import { getDatePart, getTimePart } from '../dates/wall-time';
 import { groupItems } from '../group-items';
 import { listChangedFields, mergeExdates } from '../sync/event-fields';
+import { indexByUid, matchEvents, parseOccurrenceUid } from './match-events';
 
 export interface ImportOptions {
   calendarId: string;
@@ -16,24 +17,16 @@ export interface ImportOptions {
 export interface ImportPlan {
   additions: EventRecord[];
   updates: EventRecord[];
+  /** Stored series that the file omits, without the occurrences that it moves. */
+  seriesUpdates: EventRecord[];
   /** The number of the file's events that only other calendars hold. */
   otherCalendarCount: number;
-}
-
-/** An exported event has its id as UID, so both `sourceUid` and `id` match. */
-function indexByUid(events: readonly EventRecord[]): Map<string | null, EventRecord> {
-  const index = new Map<string | null, EventRecord>();
-  for (const event of events) {
-    index.set(event.id, event);
-    if (event.sourceUid) index.set(event.sourceUid, event);
-  }
-  return index;
 }
 
 /** An event without LAST-MODIFIED keeps the Unix epoch as `updatedAt` until the app edits it. */
 function isFileVersionLater(stored: EventRecord, imported: EventRecord): boolean {
   const storedInstant = Date.parse(stored.updatedAt);
-  if (storedInstant === 0 && stored.sourceUid === imported.sourceUid) return true;
+  if (storedInstant === 0 && stored.id !== imported.sourceUid) return true;
   return Date.parse(imported.updatedAt) > storedInstant;
 }
 
@@ -70,37 +63,66 @@ function hasChanges(stored: EventRecord, merged: EventRecord): boolean {
   );
 }
 
+/** An updated invitation holds a moved occurrence without its series. */
+function excludeMovedOccurrences(
+  fileEvents: readonly EventRecord[],
+  storedSeries: readonly EventRecord[],
+): EventRecord[] {
+  if (storedSeries.length === 0) return [];
+  const referencesByUid = groupItems(
+    fileEvents.flatMap(({ sourceUid }) => parseOccurrenceUid(sourceUid) ?? []),
+    ({ seriesUid }) => seriesUid,
+  );
+  return storedSeries.flatMap((series) => {
+    const exdates = (referencesByUid.get(series.sourceUid ?? series.id) ?? [])
+      .filter(({ originalStart }) => getTimePart(originalStart) === getTimePart(series.start))
+      .map(({ originalStart }) => getDatePart(originalStart));
+    const merged = mergeExclusions(series, { ...series, exdates });
+    return hasChanges(series, merged) ? merged : [];
+  });
+}
+
 /** Decides what importing `fileEvents` writes. It never deletes an event. */
 export function planImport(
   fileEvents: readonly EventRecord[],
   storedEvents: readonly EventRecord[],
   { calendarId, allowsCopies, isEditable }: ImportOptions,
 ): ImportPlan {
-  const targetIndex = indexByUid(storedEvents.filter((event) => event.calendarId === calendarId));
-  const otherIndex = indexByUid(storedEvents.filter((event) => event.calendarId !== calendarId));
-  const plan: ImportPlan = { additions: [], updates: [], otherCalendarCount: 0 };
+  const targetEvents = storedEvents.filter((event) => event.calendarId === calendarId);
+  const otherEvents = storedEvents.filter((event) => event.calendarId !== calendarId);
+  const targetMatches = matchEvents(fileEvents, targetEvents);
+  const otherMatches = matchEvents(fileEvents, otherEvents);
+  const matchedEvents = new Set(targetMatches);
+  const seriesUpdates = excludeMovedOccurrences(
+    fileEvents,
+    targetEvents.filter((event) => event.rrule && !matchedEvents.has(event) && isEditable(event)),
+  );
+  const plan: ImportPlan = { additions: [], updates: [], seriesUpdates, otherCalendarCount: 0 };
 
-  for (const imported of fileEvents) {
-    const stored = targetIndex.get(imported.sourceUid);
+  fileEvents.forEach((imported, index) => {
+    const stored = targetMatches[index];
     if (stored) {
       const merged = isEditable(stored) ? mergeEvent(stored, imported) : stored;
       if (hasChanges(stored, merged)) plan.updates.push(merged);
     } else {
-      const isInOtherCalendar = otherIndex.has(imported.sourceUid);
+      const isInOtherCalendar = otherMatches[index] !== undefined;
       if (isInOtherCalendar) plan.otherCalendarCount += 1;
       if (!isInOtherCalendar || allowsCopies) plan.additions.push({ ...imported, calendarId });
     }
-  }
+  });
   return plan;
 }
 
-/** The calendar that already holds most of `fileEvents`, if any holds one. */
+/** The calendar that already holds most of `fileEvents` or their series, if any holds one. */
 export function findPreviousCalendarId(
   fileEvents: readonly EventRecord[],
   storedEvents: readonly EventRecord[],
 ): string | undefined {
   const index = indexByUid(storedEvents);
-  const matches = fileEvents.flatMap(({ sourceUid }) => index.get(sourceUid) ?? []);
+  const matches = fileEvents.flatMap(
+    ({ sourceUid }) =>
+      index.get(sourceUid) ?? index.get(parseOccurrenceUid(sourceUid)?.seriesUid ?? null) ?? [],
+  );
   const groups = [...groupItems(matches, ({ calendarId }) => calendarId).values()];
   return groups.sort((left, right) => right.length - left.length).at(0)?.[0].calendarId;
 }

@@ -13,6 +13,7 @@ import {
 } from './problems';
 import { type IcsComponent, readOptionalValue } from './properties';
 import type { ParseOptions, ReadContext } from './read-context';
+import { hasExportTimeRevisions } from './read-event';
 import { readSeries } from './read-series';
 import { formatTitle } from './read-text';
 import { splitComponents } from './split-components';
@@ -68,6 +69,7 @@ export function* parseIcsInSteps(text: string, options: ParseOptions): Steps<Par
     ...options,
     zones: createZoneResolver(calendar, options.timeZone),
     hasHtmlDescriptions: readOptionalValue(calendar, 'PRODID').includes('Google'),
+    hasExportTimeRevisions: hasExportTimeRevisions(calendar),
     reportSkip(component, reason) {
       skips.set(component, createReport(component, reason));
       adjustments.delete(component);

@@ -21,7 +21,7 @@ export interface IcsComponent {
 }
 
 export interface IcsProperty {
-  /** Keyed by lower-case name. */
+  /** Keyed by lower-case name. The VALUE parameter is also in lower case. */
   parameters: Readonly<Partial<Record<string, string>>>;
   value: string;
 }
@@ -40,9 +40,14 @@ const TEXT_DESIGN = {
 
 const NO_PARAMETERS: IcsProperty['parameters'] = {};
 
+function parseContentLine(line: string): IcsProperty {
+  const [, parameters, valueType, value] = ICAL.parse.property(line, TEXT_DESIGN);
+  return { parameters: { ...parameters, value: valueType }, value: value.trim() };
+}
+
 /** `prefix` is a line up to its value, such as "DTSTART;VALUE=DATE:". A file has few distinct ones. */
 const parseParameters = memoize(
-  (prefix: string): IcsProperty['parameters'] => ICAL.parse.property(prefix, TEXT_DESIGN)[1],
+  (prefix: string): IcsProperty['parameters'] => parseContentLine(prefix).parameters,
 );
 
 /** `line` has no quoted parameter, so its first colon starts the value. */
@@ -55,10 +60,8 @@ function parseValue(line: string): string {
 function parseProperty(line: string): IcsProperty {
   if (!line.includes(';')) return { parameters: NO_PARAMETERS, value: parseValue(line) };
   const prefix = line.slice(0, line.indexOf(':') + 1);
-  if (!prefix.includes('"'))
-    return { parameters: parseParameters(prefix), value: parseValue(line) };
-  const [, parameters, , value] = ICAL.parse.property(line, TEXT_DESIGN);
-  return { parameters, value: value.trim() };
+  if (prefix.includes('"')) return parseContentLine(line);
+  return { parameters: parseParameters(prefix), value: parseValue(line) };
 }
 
 /** Omits properties whose value is empty. */

@@ -16,6 +16,8 @@ export interface ReadContext extends ParseOptions {
   zones: ZoneResolver;
   /** Google Calendar writes HTML into DESCRIPTION. */
   hasHtmlDescriptions: boolean;
+  /** True when LAST-MODIFIED is the time of the export, and so says nothing about edits. */
+  hasExportTimeRevisions: boolean;
   reportSkip: (component: IcsComponent, reason: SkipReason) => void;
   reportAdjustment: (component: IcsComponent, reason: AdjustmentReason) => void;
 }

@@ -27,6 +27,21 @@ describe('schedules', () => {
       ['DTSTART:20270303', 'DTEND:20270304'],
       '2027-03-03 2027-03-03 null',
     ],
+    [
+      'VALUE=DATE with a time',
+      ['DTSTART;VALUE=DATE:20270303T000000', 'DTEND;VALUE=DATE:20270305T000000'],
+      '2027-03-03 2027-03-04 null',
+    ],
+    [
+      'VALUE=DATE with a UTC time',
+      ['DTSTART;VALUE=DATE:20270303T000000Z'],
+      '2027-03-03 2027-03-03 null',
+    ],
+    [
+      'Outlook’s name for UTC',
+      ['DTSTART;TZID="tzone://Microsoft/Utc":20270303T150000'],
+      '2027-03-03T10:00 2027-03-03T10:00 America/New_York',
+    ],
     ['an all-day DURATION', [ALL_DAY_START, 'DURATION:P1W'], '2027-03-03 2027-03-09 null'],
     [
       'a floating time without an end',
@@ -213,4 +228,14 @@ describe('text', () => {
     const text = buildIcsFile([`PRODID:-//${product}//EN`, buildIcsEvent(START, description)]);
     expect(parseText(text).events[0].notes).toBe(notes);
   });
+});
+
+test.each([
+  ['Hall', 'https://example.com/a', 'Hall\n\nhttps://example.com/a'],
+  ['', 'https://example.com/a', 'https://example.com/a'],
+  ['See https://example.com/a', 'https://example.com/a', 'See https://example.com/a'],
+  ['', 'message:%3C1@example.com%3E', null],
+])('the description %j and the URL %j give the notes %j', (description, url, expectedNotes) => {
+  const { notes } = parseEvent(START, `DESCRIPTION:${description}`, `URL;VALUE=URI:${url}`);
+  expect(notes).toBe(expectedNotes);
 });

@@ -13,17 +13,30 @@ import { hashText, shortenText } from './text';
 
 const UNIX_EPOCH = new Date(0).toISOString();
 
+/** A generated file, such as a school's, can give unrelated events its DTSTAMP as LAST-MODIFIED. */
+export function hasExportTimeRevisions(calendar: IcsComponent): boolean {
+  const events = calendar.children.filter(({ name }) => name === 'VEVENT');
+  if (events.length === 0) return false;
+  const exportTime = readOptionalValue(events[0], 'DTSTAMP');
+  const firstUid = readOptionalValue(events[0], 'UID');
+  return (
+    exportTime !== '' &&
+    events.every((event) => readOptionalValue(event, 'LAST-MODIFIED') === exportTime) &&
+    events.some((event) => readOptionalValue(event, 'UID') !== firstUid)
+  );
+}
+
 /**
  * Reads LAST-MODIFIED. Without a past one the result is the Unix epoch, so that every edit in the
  * app is later. DTSTAMP is no substitute: Google and Outlook set it to the time of the export.
  */
-function readUpdatedAt(component: IcsComponent, now: string): string {
+function readUpdatedAt(component: IcsComponent, context: ReadContext): string {
   const value = readOptionalValue(component, 'LAST-MODIFIED');
-  if (!value) return UNIX_EPOCH;
+  if (!value || context.hasExportTimeRevisions) return UNIX_EPOCH;
   const time = `${value.slice(9, 11)}:${value.slice(11, 13)}:${value.slice(13, 15)}`;
   // toJSON() returns null for an invalid date.
   const updatedAt = new Date(`${toIsoDate(value)}T${time}Z`).toJSON() ?? UNIX_EPOCH;
-  return updatedAt > UNIX_EPOCH && updatedAt <= now ? updatedAt : UNIX_EPOCH;
+  return updatedAt > UNIX_EPOCH && updatedAt <= context.now ? updatedAt : UNIX_EPOCH;
 }
 
 function limitSourceUid(sourceUid: string): string {
@@ -80,7 +93,7 @@ export function readEvent(
     createdByUid: null,
     createdByName: null,
     assigneeUids: [],
-    updatedAt: readUpdatedAt(component, context.now),
+    updatedAt: readUpdatedAt(component, context),
     deleted: false,
   };
 }

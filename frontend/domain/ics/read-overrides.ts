@@ -2,6 +2,7 @@ import type { EventRecord } from '@nofri/contracts/event';
 
 import type { Schedule } from '../events/schedule';
 import { compareRevisions, type SeriesComponents } from './group-series';
+import { getOccurrenceUid } from './match-events';
 import { IcsEventError } from './problems';
 import { findProperty, type IcsComponent } from './properties';
 import type { ReadContext } from './read-context';
@@ -27,10 +28,6 @@ export interface Master {
 /** Outlook omits the text that an override shares with its series. */
 function inheritText(event: EventRecord, { title, location, notes }: EventRecord): EventRecord {
   return { ...event, title, location: event.location ?? location, notes: event.notes ?? notes };
-}
-
-export function getOccurrenceUid(uid: string, originalStart: string): string {
-  return `${uid}#${originalStart}`;
 }
 
 function readOverride(

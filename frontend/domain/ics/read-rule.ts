@@ -1,6 +1,7 @@
 import { LIMITS } from '@nofri/contracts/limits';
 import ICAL from 'ical.js';
 
+import { getDateParts } from '../dates/iso-date';
 import {
   addMinutes,
   buildWallTime,
@@ -58,6 +59,12 @@ function applyTimeParts(schedule: Schedule, { BYHOUR, BYMINUTE }: RuleParts): Sc
   };
 }
 
+/** ical.js reads such a rule in the month of DTSTART, and the app's expansion in every month. */
+function hasImplicitMonth(parts: RuleParts): boolean {
+  const byParts = Object.keys(parts).filter((name) => name.startsWith('BY'));
+  return parts.FREQ === 'YEARLY' && !parts.RSCALE && byParts.join() === 'BYMONTHDAY';
+}
+
 function readRuleText(component: IcsComponent): string | undefined {
   const rules = listProperties(component, 'RRULE');
   if (component.lines.has('EXRULE') || rules.some(({ value }) => value !== rules[0].value)) {
@@ -86,6 +93,7 @@ export function readRecurrence(
     const until = parseDateValue({ parameters: {}, value: parts.UNTIL }, component, context);
     dateParts.UNTIL = toAllDayDate(until, context).replaceAll('-', '');
   }
+  if (hasImplicitMonth(dateParts)) dateParts.BYMONTH = String(getDateParts(schedule.start).month);
   const rrule = formatRuleParts(dateParts);
   if (rrule.length > LIMITS.rruleLength) throw new IcsEventError('unsupportedRule');
   return { schedule: applyTimeParts(schedule, parts), rrule };

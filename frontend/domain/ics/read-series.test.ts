@@ -186,6 +186,11 @@ describe('rules', () => {
     expect(listDays([...EVENING, 'RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30'])).toEqual([1]);
   });
 
+  test('a yearly one with only BYMONTHDAY stays in the month of its start', () => {
+    const { events } = parseEvents(['DTSTART:20270215', 'RRULE:FREQ=YEARLY;BYMONTHDAY=15']);
+    expect(listStarts(events, '2028-12-31')).toEqual(['2027-02-15', '2028-02-15']);
+  });
+
   test('a single BYHOUR sets the time of the series', () => {
     expect(parseEvents([...EVENING, 'RRULE:FREQ=DAILY;BYHOUR=7;BYMINUTE=30']).events).toMatchObject(
       [{ start: '2027-02-01T07:30', end: '2027-02-01T08:30', rrule: 'FREQ=DAILY' }],

@@ -8,12 +8,13 @@ import { adjustRrule } from '../events/repeat-rule';
 import { listScheduledDates } from '../events/series-dates';
 import { editFollowingOccurrences } from '../events/series-edits';
 import type { SeriesComponents } from './group-series';
+import { getOccurrenceUid } from './match-events';
 import { IcsEventError } from './problems';
 import type { IcsComponent } from './properties';
 import type { ReadContext } from './read-context';
 import { readAddedSchedules, readExcludedStarts } from './read-date-lists';
 import { isCancelled, readEvent, readOrSkip } from './read-event';
-import { getOccurrenceUid, type Master, type Override, readOverrides } from './read-overrides';
+import { type Master, type Override, readOverrides } from './read-overrides';
 import { readRecurrence } from './read-rule';
 import { readSchedule } from './read-schedule';
 

@@ -2,7 +2,7 @@ import type { EventContent } from '@nofri/contracts/event';
 import { LIMITS } from '@nofri/contracts/limits';
 
 import { t } from '../../locales/i18n';
-import { type IcsComponent, readValue } from './properties';
+import { type IcsComponent, readOptionalValue, readValue } from './properties';
 import type { ReadContext } from './read-context';
 import { convertHtmlToText, shortenText } from './text';
 
@@ -15,6 +15,15 @@ export function formatTitle(summary: string): string {
   );
 }
 
+/** Apple Calendar has a URL field beside the notes. Its `message:` links open only on the source device. */
+function readNotes(component: IcsComponent, context: ReadContext): string {
+  const description = readValue(component, 'DESCRIPTION');
+  const notes = context.hasHtmlDescriptions ? convertHtmlToText(description) : description;
+  const url = readOptionalValue(component, 'URL');
+  const isNewLink = url && /^https?:/i.test(url) && !notes.includes(url);
+  return isNewLink ? `${notes}\n\n${url}`.trimStart() : notes;
+}
+
 /** A title or location over its limit is kept whole at the start of the notes. */
 export function readText(
   component: IcsComponent,
@@ -23,9 +32,8 @@ export function readText(
   const summary = readValue(component, 'SUMMARY');
   // Apple puts the name and the address of a place on separate lines.
   const location = readValue(component, 'LOCATION').replaceAll('\n', ', ');
-  const description = readValue(component, 'DESCRIPTION');
 
-  let notes = context.hasHtmlDescriptions ? convertHtmlToText(description) : description;
+  let notes = readNotes(component, context);
   if (location.length > LIMITS.eventLocationLength) notes = `${location}\n\n${notes}`.trimEnd();
   if (summary.length > LIMITS.eventTitleLength) notes = `${summary}\n\n${notes}`.trimEnd();
 

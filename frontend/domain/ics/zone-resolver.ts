@@ -34,7 +34,7 @@ const POPULOUS_ZONES = [
 
 /** Also reads a name with a vendor's prefix, such as /mozilla.org/20050126_1/Africa/Cairo. */
 function findIanaZone(tzid: string): string | undefined {
-  if (/^(Etc\/)?(UTC|GMT|Z)$/i.test(tzid)) return 'UTC';
+  if (/^(Etc\/|tzone:\/\/Microsoft\/)?(UTC|GMT|Z)$/i.test(tzid)) return 'UTC';
   return [3, 2]
     .map((segmentCount) => tzid.split('/').slice(-segmentCount).join('/'))
     .find(

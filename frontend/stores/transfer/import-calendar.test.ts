@@ -11,7 +11,7 @@ import { listStarts, NOW } from '@nofri/dev/testing/ics';
 import { moveEvent } from '@/domain/events/event-edits';
 
 import { loadCoreStores } from '../core-stores';
-import { exportCalendar } from './export-files';
+import { exportCalendar, exportChurchYear } from './export-files';
 import { importEvents, readCalendarFile } from './import-calendar';
 
 let services;
@@ -68,6 +68,8 @@ describe('reading', () => {
     ['DTEND:20270206', '3 February 2027 to 5 February 2027'],
     ['RRULE:FREQ=WEEKLY;COUNT=3', '3 February 2027 to 17 February 2027'],
     ['RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30;COUNT=3', '3 February 2027'],
+    ['RRULE:FREQ=WEEKLY;UNTIL=45001231', '3 February 2027 to 30 December 2099'],
+    ['RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30;UNTIL=20991231', '3 February 2027'],
     ['RRULE:FREQ=WEEKLY', '3 February 2027 onwards'],
   ])('describes the dates of an event with %s as %j', async (line, dateSpan) => {
     expect(await readText(buildIcsFile([buildIcsEvent('DTSTART:20270203', line)]))).toMatchObject({
@@ -156,6 +158,80 @@ describe('importing again', () => {
       ),
     );
     expect(listStarts(listEvents())).toEqual(['2027-02-03', '2027-02-11', '2027-02-17']);
+  });
+
+  test.each([
+    ['no time', []],
+    ['the export time as DTSTAMP', ['DTSTAMP']],
+    ['the export time as DTSTAMP and LAST-MODIFIED', ['DTSTAMP', 'LAST-MODIFIED']],
+  ])('keeps only the edited event when a later file has %s', async (_name, propertyNames) => {
+    function buildExport(title, exportDate) {
+      const timeLines = propertyNames.map((name) => `${name}:${exportDate}T000000Z`);
+      const lines = [`SUMMARY:${title}`, 'DTSTART:20270203', ...timeLines];
+      return buildIcsFile([buildIcsEvent('UID:a', ...lines), buildIcsEvent('UID:b', ...lines)]);
+    }
+    await importText(buildExport('Choir', '20270110'));
+    await editEvent({ title: 'Edited' });
+    await importText(buildExport('Hymns', '20270120'));
+    expect(
+      listEvents()
+        .map(({ title }) => title)
+        .sort(),
+    ).toEqual(['Edited', 'Hymns']);
+  });
+
+  test('keeps an edit to a feast when the church year is exported again', async () => {
+    await exportChurchYear(services, 2027);
+    await importText(services.files.sharedFiles[0].text);
+    await editEvent({ title: 'Edited' });
+    await exportChurchYear(services, 2027);
+    expect(await importText(services.files.sharedFiles[1].text)).toMatchObject({
+      addedCount: 0,
+      updatedCount: 0,
+    });
+  });
+
+  describe('a moved occurrence', () => {
+    const buildSeries = (hour) =>
+      buildIcsEvent('UID:a', `DTSTART:20270203T${hour}0000`, 'RRULE:FREQ=WEEKLY;COUNT=2');
+    const buildOverride = (hour) =>
+      buildIcsEvent('UID:a', `RECURRENCE-ID:20270210T${hour}0000`, 'DTSTART:20270211T150000');
+
+    test('appears once after the time of its series changed', async () => {
+      await importText(buildIcsFile([buildSeries(10), buildOverride(10)]));
+      await importText(buildIcsFile([buildSeries(11), buildOverride(11)]));
+      expect(listStarts(listEvents())).toEqual(['2027-02-03T11:00', '2027-02-11T15:00']);
+    });
+
+    test('appears once when it arrives without its series', async () => {
+      await importText(buildIcsFile([buildSeries(10)]));
+      await importText(buildIcsFile([buildOverride(10)]));
+      expect(listStarts(listEvents())).toEqual(['2027-02-03T10:00', '2027-02-11T15:00']);
+    });
+  });
+
+  test('adds a second RDATE on the date of an imported one', async () => {
+    const buildFile = (values) =>
+      buildIcsFile([buildIcsEvent('UID:a', 'DTSTART:20270203T100000', `RDATE:${values}`)]);
+    await importText(buildFile('20270204T100000'));
+    expect(await importText(buildFile('20270204T080000,20270204T100000'))).toMatchObject({
+      addedCount: 1,
+      updatedCount: 0,
+    });
+  });
+
+  test('recognises the source file on a phone that imported an export of it', async () => {
+    await importText(buildSeriesFile('Choir', '20270110'));
+    await exportCalendar(services, 'Personal', listEvents());
+    stores = await loadCoreStores(createFakeCoreServices());
+    await importText(services.files.sharedFiles[0].text);
+    expect(await importText(buildSeriesFile('Choir', '20270110'))).toMatchObject({ addedCount: 0 });
+  });
+
+  test('exports two copies of one source event with different UIDs', async () => {
+    const copies = ['first', 'second'].map((id) => buildEvent({ id, sourceUid: 'a' }));
+    await exportCalendar(services, 'Personal', copies);
+    expect((await readText(services.files.sharedFiles[0].text)).events).toHaveLength(2);
   });
 
   test('leaves the event of another member alone', async () => {

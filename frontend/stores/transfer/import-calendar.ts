@@ -57,15 +57,16 @@ export async function importEvents(
   onProgress: ProgressListener,
 ): Promise<ImportResult> {
   const planWrites = (): ImportPlan => planImport(fileEvents, events.getState().events, options);
-  const { additions, updates } = planWrites();
-  const unsaved = await writeEvents(events, [...additions, ...updates], onProgress).then(
-    () => ({ additions: [], updates: [] }),
+  const { additions, updates, seriesUpdates } = planWrites();
+  const records = [...additions, ...updates, ...seriesUpdates];
+  const unsaved = await writeEvents(events, records, onProgress).then(
+    () => ({ additions: [], updates: [], seriesUpdates: [] }),
     planWrites,
   );
   return {
     addedCount: additions.length - unsaved.additions.length,
     updatedCount: updates.length - unsaved.updates.length,
     unchangedCount: fileEvents.length - additions.length - updates.length,
-    unsavedCount: unsaved.additions.length + unsaved.updates.length,
+    unsavedCount: unsaved.additions.length + unsaved.updates.length + unsaved.seriesUpdates.length,
   };
 }

@@ -1,0 +1,62 @@
+import type { EventRecord } from '@nofri/contracts/event';
+
+import { getDatePart } from '../dates/wall-time';
+import { groupItems } from '../group-items';
+
+interface OccurrenceReference {
+  seriesUid: string;
+  /** A date, or a wall time in the zone of the series. */
+  originalStart: string;
+}
+
+/** The `sourceUid` of a moved or added occurrence of the series `seriesUid`. */
+export function getOccurrenceUid(seriesUid: string, originalStart: string): string {
+  return `${seriesUid}#${originalStart}`;
+}
+
+/** The inverse of `getOccurrenceUid`. Returns null for any other `sourceUid`. */
+export function parseOccurrenceUid(sourceUid: string | null): OccurrenceReference | null {
+  const match =
+    sourceUid?.includes('#') && /^(.+)#(\d{4}-\d\d-\d\d(?:T\d\d:\d\d)?)$/.exec(sourceUid);
+  return match ? { seriesUid: match[1], originalStart: match[2] } : null;
+}
+
+/** An event created in the app is exported with its id as UID, so both `sourceUid` and `id` match. */
+export function indexByUid(events: readonly EventRecord[]): Map<string | null, EventRecord> {
+  const index = new Map<string | null, EventRecord>();
+  for (const event of events) {
+    index.set(event.id, event);
+    if (event.sourceUid) index.set(event.sourceUid, event);
+  }
+  return index;
+}
+
+/** Identifies an occurrence by its series and date. Returns '' for any other event. */
+function getOccurrenceDateKey({ sourceUid }: EventRecord): string {
+  const reference = parseOccurrenceUid(sourceUid);
+  return reference
+    ? getOccurrenceUid(reference.seriesUid, getDatePart(reference.originalStart))
+    : '';
+}
+
+/**
+ * Returns the stored event, if any, for each of `fileEvents`. A new time for a series changes the
+ * RECURRENCE-ID of its moved occurrences, so one without an exact match matches by its date.
+ */
+export function matchEvents(
+  fileEvents: readonly EventRecord[],
+  storedEvents: readonly EventRecord[],
+): (EventRecord | undefined)[] {
+  const index = indexByUid(storedEvents);
+  const exactMatches = fileEvents.map(({ sourceUid }) => index.get(sourceUid));
+  const matchedEvents = new Set(exactMatches);
+  const unmatchedOccurrences = groupItems(
+    storedEvents.filter((event) => !matchedEvents.has(event) && getOccurrenceDateKey(event)),
+    getOccurrenceDateKey,
+  );
+  if (unmatchedOccurrences.size === 0) return exactMatches;
+  return fileEvents.map(
+    (event, eventIndex) =>
+      exactMatches[eventIndex] ?? unmatchedOccurrences.get(getOccurrenceDateKey(event))?.shift(),
+  );
+}
