@@ -24,7 +24,7 @@ const SECTIONS = [
       'crossChecks',
     ],
   },
-  { id: 'design', noteIds: ['fonts', 'icons'] },
+  { id: 'design', noteIds: ['fonts', 'icons', 'timeZones'] },
   { id: 'privacy', noteIds: ['privacy'] },
 ] as const;
 

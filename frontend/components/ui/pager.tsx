@@ -1,4 +1,11 @@
-import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
@@ -59,6 +66,8 @@ function PagerWindow({
   renderPage,
 }: PagerWindowProps): ReactNode {
   const [defaultIndex] = useState(pageIndex - firstIndex);
+  // The visible page is shown first, and its neighbours follow in a background render.
+  const renderWindowSize = useDeferredValue<number>(RENDER_WINDOW_SIZE, 1);
   const scrollOffset = useSharedValue(-defaultIndex * width);
   const pageIndexes = useMemo(
     () => Array.from({ length: lastIndex - firstIndex + 1 }, (_, index) => firstIndex + index),
@@ -93,7 +102,7 @@ function PagerWindow({
       data={pageIndexes}
       defaultIndex={defaultIndex}
       loop={false}
-      renderWindowSize={RENDER_WINDOW_SIZE}
+      renderWindowSize={renderWindowSize}
       animation={PAGE_ANIMATION}
       scrollOffsetValue={scrollOffset}
       onConfigurePanGesture={configureGesture}

@@ -1,5 +1,6 @@
 import { t } from '../../locales/i18n';
 import { countDaysBetween, type IsoDate } from '../dates/iso-date';
+import { memoize } from '../memoize';
 import {
   type ChurchDay,
   findPrincipalFeast,
@@ -31,9 +32,11 @@ export function getDayHeadline(churchDay: ChurchDay): string {
   return feast && !isFeastOfSaint ? feast.name : saint.name;
 }
 
+const getFastLabel = memoize((fast: ChurchDay['fast']) => t(`church.fast.${fast}`));
+
 /** Returns "No fast", "Fast" or "Strict fast". */
 export function describeFast({ fast }: ChurchDay): string {
-  return t(`church.fast.${fast}`);
+  return getFastLabel(fast);
 }
 
 export function describeDiet(churchDay: ChurchDay): string {

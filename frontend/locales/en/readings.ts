@@ -75,7 +75,7 @@ const about = {
   sections: {
     texts: 'Texts',
     sources: 'Calendar and lectionary',
-    design: 'Type and icons',
+    design: 'Type, icons and data',
     privacy: 'Privacy',
   },
   notes: {
@@ -124,6 +124,10 @@ const about = {
       text: 'Fonts by their project authors, under the SIL Open Font License 1.1.',
     },
     icons: { title: 'Ionicons', text: 'Icons by Ionic, under the MIT licence.' },
+    timeZones: {
+      title: 'Time zones',
+      text: 'The IANA time zone database, in the public domain. Zone names from Unicode CLDR, © Unicode, Inc., under the Unicode License v3.',
+    },
     privacy: {
       title: 'No ads. No tracking.',
       text: 'Nofri sells no data, and uploads nothing unless you sign in. It then stores your account and the calendars that you sync or share with Google’s Firebase, until you delete them. Your practices are never uploaded.',
