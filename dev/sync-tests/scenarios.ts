@@ -15,8 +15,8 @@ import { toEventRecord } from '@/domain/sync/stored-event';
 import { buildEvent } from '../sample-data/builders';
 import { type Client, createClient, unwrapResult } from './client';
 
-// The SDK logs each refusal that these tests provoke.
-setLogLevel('silent');
+// The SDK logs a warning for each refusal that these tests provoke.
+setLogLevel('error');
 
 const adminApp = initializeApp();
 const openClients: Client[] = [];

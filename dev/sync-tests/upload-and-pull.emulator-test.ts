@@ -27,23 +27,25 @@ test('an interrupted upload resumes after a restart and keeps edits made meanwhi
   const { phone, tablet } = await setUpTwoDevices();
   disconnectClients(phone);
   const calendarId = await addLocalCalendar(phone, 'Work');
-  for (let index = 0; index < 103; index++) await addEvent(phone, { calendarId });
+  for (let index = 0; index < 203; index++) await addEvent(phone, { calendarId });
   await unwrapResult(phone.stores.sharing.getState().uploadCalendars([calendarId]));
   await pushWithoutAcknowledgement(phone);
   await syncClients(tablet);
   const uploaded = tablet.stores.events
     .getState()
     .events.filter((event) => event.calendarId === calendarId);
-  expect(uploaded).toHaveLength(100);
-  await editEvent(tablet, uploaded[0].id, { title: 'Edited' });
+  expect(uploaded).toHaveLength(200);
+  const { pendingEventIds } = phone.stores.sync.getState();
+  const unacknowledgedId = uploaded.find(({ id }) => pendingEventIds.has(id))!.id;
+  await editEvent(tablet, unacknowledgedId, { title: 'Edited' });
   await phone.restart();
   expect(phone.stores.sync.getState().uploads).toEqual({
-    [calendarId]: { uploadedCount: 0, totalCount: 103 },
+    [calendarId]: { uploadedCount: 100, totalCount: 203 },
   });
 
   await syncClients(tablet, phone, tablet);
-  expect(listTitles(tablet)).toHaveLength(104);
-  expect(await readServerEvent(calendarId, uploaded[0].id)).toMatchObject({
+  expect(listTitles(tablet)).toHaveLength(204);
+  expect(await readServerEvent(calendarId, unacknowledgedId)).toMatchObject({
     title: 'Edited',
     createdByName: 'Mariam',
     shouldNotify: false,

@@ -132,6 +132,16 @@ describe('buildEventDocument', () => {
 });
 
 describe('planServerWrite', () => {
+  test.each([
+    ['Dentist', 0, 0],
+    ['Edited after the upload', 200, 0],
+    ['Another copy', 0, 1],
+  ])('an upload that meets the title "%s" with stamp %i keeps %i copies', (title, stamp, count) => {
+    const document = buildDocument({ title, fieldUpdatedAt: buildStamps(() => stamp) });
+    const { supersededEvents } = planServerWrite([document], () => buildEvent({ id: 'dentist' }));
+    expect(supersededEvents).toHaveLength(count);
+  });
+
   test('a document that is already stored causes no write', () => {
     const stored = toStoredEvent(buildDocument());
     expect(planServerWrite([buildDocument()], () => stored).upserts).toEqual([]);

@@ -64,20 +64,24 @@ export function listCalendarIds(events: readonly StoredEvent[]): string[] {
 }
 
 /**
- * Selects the next transaction: up to 100 events of one calendar. A group is never divided, so the
- * transaction of a move covers both of its calendars.
+ * Divides `groups` into transactions of up to 100 events of one calendar. A group is never divided,
+ * so the transaction of a move covers both of its calendars.
  */
-export function selectBatch(groups: readonly EventGroup[]): EventGroup[] {
-  const batch = groups.slice(0, 1);
-  const calendarKey = listCalendarIds(batch.flat()).join();
-  let eventCount = batch.flat().length;
-  for (const group of groups.slice(1)) {
-    if (listCalendarIds(group).join() !== calendarKey) continue;
-    eventCount += group.length;
-    if (eventCount > MAX_BATCH_SIZE) break;
-    batch.push(group);
+export function buildBatches(groups: readonly EventGroup[]): EventGroup[][] {
+  const batches: EventGroup[][] = [];
+  const groupsByCalendars = groupItems(groups, (group) => listCalendarIds(group).join());
+  for (const calendarGroups of groupsByCalendars.values()) {
+    let remainingCount = 0;
+    for (const group of calendarGroups) {
+      if (group.length > remainingCount) {
+        batches.push([]);
+        remainingCount = MAX_BATCH_SIZE;
+      }
+      batches[batches.length - 1].push(group);
+      remainingCount -= group.length;
+    }
   }
-  return batch;
+  return batches;
 }
 
 /** `calendars` are the account's. Events of other calendars are ignored. */

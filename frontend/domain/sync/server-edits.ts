@@ -1,9 +1,9 @@
 import type { EventDocument } from '@nofri/contracts/documents';
 import type { EventRecord } from '@nofri/contracts/event';
 
-import { forwardEdits } from './event-fields';
+import { forwardEdits, listChangedFields } from './event-fields';
 import { mergeServerEvent, toStoredEvent } from './merge';
-import { isPending, type StoredEvent } from './stored-event';
+import { getStamp, isPending, type StoredEvent } from './stored-event';
 
 type EventFinder = (eventId: string) => StoredEvent | undefined;
 
@@ -12,6 +12,8 @@ interface ServerWrite {
   removedIds: string[];
   /** Pending edits that met a tombstone. */
   rejectedEvents: StoredEvent[];
+  /** Events waiting for upload that another device has uploaded with different content. */
+  supersededEvents: StoredEvent[];
   /** The new records of unsent moves, with the server's changes to their originals applied. */
   forwardedEdits: EventRecord[];
 }
@@ -23,6 +25,16 @@ function findReplacement(event: StoredEvent, findEvent: EventFinder): StoredEven
   return replacement?.deleted ? findReplacement(replacement, findEvent) : replacement;
 }
 
+/** Two devices can upload copies of one backup. Both stamp every field 0, so neither is later. */
+function isConflictingUpload(stored: StoredEvent, merged: StoredEvent): boolean {
+  return (
+    !stored.fieldUpdatedAt &&
+    listChangedFields(stored, merged).some(
+      (field) => field !== 'assigneeUids' && getStamp(merged, field) === 0,
+    )
+  );
+}
+
 /** Converts pulled or acknowledged documents, which have distinct ids, into the records to store. */
 export function planServerWrite(
   documents: readonly EventDocument[],
@@ -32,6 +44,7 @@ export function planServerWrite(
     upserts: [],
     removedIds: [],
     rejectedEvents: [],
+    supersededEvents: [],
     forwardedEdits: [],
   };
   for (const document of documents) {
@@ -46,6 +59,7 @@ export function planServerWrite(
     } else {
       const merged = mergeServerEvent(stored, document);
       if (merged !== stored) write.upserts.push(merged);
+      if (isConflictingUpload(stored, merged)) write.supersededEvents.push(stored);
       const replacement = findReplacement(stored, findEvent);
       if (replacement) write.forwardedEdits.push(forwardEdits(replacement, stored, merged));
     }

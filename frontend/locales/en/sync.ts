@@ -32,6 +32,7 @@ export const sync = {
     notCreator: 'Only the person who added an event can change it.',
     notMember: 'The calendar was deleted, or you’re no longer a member.',
     refused: 'The server didn’t accept this change.',
+    superseded: 'Another of your devices uploaded a different version first.',
   },
   unsavedCalendarName: 'Not saved',
   notices: {

@@ -1,11 +1,11 @@
 import { isRegistered } from '@/domain/sync/calendar-changes';
 import { toStoredEvent } from '@/domain/sync/merge';
 import {
+  buildBatches,
   clampFutureStamps,
   type EventGroup,
   listCalendarIds,
   listReadyGroups,
-  selectBatch,
 } from '@/domain/sync/outbox';
 import { isPending, type StoredEvent } from '@/domain/sync/stored-event';
 import { t } from '@/locales/i18n';
@@ -16,6 +16,9 @@ import type { Connection } from './connection';
 import { addUnsavedChanges } from './event-writes';
 import type { Replica } from './replica';
 import { verifyMembership } from './server-writes';
+
+/** A transaction reads each document in a request of its own, and concurrency hides that latency. */
+const CONCURRENT_BATCH_COUNT = 2;
 
 /** A group waits for its calendars' registration and for the end of an Undo period. */
 export function listPushableGroups(replica: Replica): EventGroup[] {
@@ -81,16 +84,21 @@ async function retryGroups(connection: Connection, groups: EventGroup[]): Promis
   }
 }
 
-/** Sends one transaction, so that a long upload delays neither a pull nor a user's action. */
-export async function pushEventBatch(connection: Connection): Promise<void> {
+async function pushBatch(connection: Connection, groups: EventGroup[]): Promise<void> {
+  if (!(await sendEvents(connection, groups.flat()))) await retryGroups(connection, groups);
+}
+
+/** Sends only the first batches, so that a long upload delays neither a pull nor a user's action. */
+export async function pushEventBatches(connection: Connection): Promise<void> {
   const { replica } = connection;
-  const groups = await connection.runExclusive(async () => {
+  const batches = await connection.runExclusive(async () => {
     // Stored before it is sent, so that a retry after a lost acknowledgement has the same stamp.
     await replica.events.write(() => ({
       upserts: clampFutureStamps(listPushableGroups(replica).flat(), connection.getServerTime()),
     }));
-    return selectBatch(listPushableGroups(replica));
+    return buildBatches(listPushableGroups(replica)).slice(0, CONCURRENT_BATCH_COUNT);
   });
-  if (groups.length === 0) return;
-  if (!(await sendEvents(connection, groups.flat()))) await retryGroups(connection, groups);
+  const pushes = batches.map((groups) => pushBatch(connection, groups));
+  // No push may outlast its cycle, even when another one fails.
+  await Promise.all(pushes).finally(() => Promise.allSettled(pushes));
 }

@@ -28,6 +28,7 @@ export function storeServerEvents(
       replica.events.findRecord,
     );
     await addUnsavedChanges(replica, write.rejectedEvents, 'eventDeleted');
+    await addUnsavedChanges(replica, write.supersededEvents, 'superseded');
     await writeEdit(replica, { upserts: write.forwardedEdits, removedIds: [] });
     await replica.events.write(() => write);
   });

@@ -7,7 +7,7 @@ import type { Unsubscribe } from '@/services/system';
 import type { DeviceStore } from '../device-store';
 import { type Connection, openConnection } from './connection';
 import { listPushableCalendars, pushCalendars } from './push-calendars';
-import { listPushableGroups, pushEventBatch } from './push-events';
+import { listPushableGroups, pushEventBatches } from './push-events';
 import type { Replica } from './replica';
 import { getFailureReason } from './result';
 import { createSerialQueue, type TaskRunner } from './serial-queue';
@@ -109,7 +109,7 @@ export function createSyncWorker(inputs: WorkerInputs): SyncWorker {
       const current = connection ?? (await openConnection(await openContext(), scheduleCycle));
       if (generation === startGeneration) connection = current;
       await current.pullUpdates();
-      await pushEventBatch(current);
+      await pushEventBatches(current);
       await pushCalendars(current);
       const lastSyncAt = replica.clock.getNow();
       await current.runExclusive(() => replica.updateSession(() => ({ lastSyncAt })));
