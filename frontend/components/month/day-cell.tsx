@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
-import { Pressable, Text, View } from 'react-native';
+import { Pressable, Text } from 'react-native';
 
 import { FAST_ICONS } from '@/components/church/fast-icons';
-import { Icon } from '@/components/ui/icon';
+import { getIconGlyph, Icon, ICON_FONT } from '@/components/ui/icon';
 import { createStylesHook } from '@/context/theme';
 import type { IsoDate } from '@/domain/dates/iso-date';
 import { memoize } from '@/domain/memoize';
@@ -14,6 +14,8 @@ import { COMPACT_FONT_SCALE, FONTS } from '@/styles/tokens';
 
 export const MAX_DOT_COUNT = 3;
 const NUMBER_FONT_SCALE = 1.5;
+/** Event dots are text, so that they add no native views to a page. */
+const DOT_GLYPH = getIconGlyph('ellipse');
 
 /** Screen readers use the double tap themselves, so a day offers this action instead. */
 export const ADD_EVENT_ACTIONS = [{ name: 'addEvent', label: t('app.addEvent') }];
@@ -79,19 +81,15 @@ export const DayCell = memo(function DayCell({
         {showsMonthName
           ? `${cell.otherDayNumber}\u00A0${cell.otherMonthName}`
           : cell.otherDayNumber}
-      </Text>
-      {eventCount > 0 && (
-        <View style={styles.dots}>
-          {dotColors.split(' ').map((backgroundColor, index) => (
-            <View key={index} style={[styles.dot, { backgroundColor }]} />
-          ))}
-          {eventCount > MAX_DOT_COUNT && (
-            <Text allowFontScaling={false} style={styles.plus}>
-              +
+        {'\n'}
+        {eventCount > 0 &&
+          dotColors.split(' ').map((color, index) => (
+            <Text key={index} style={[styles.dot, { color }]}>
+              {DOT_GLYPH}
             </Text>
-          )}
-        </View>
-      )}
+          ))}
+        {eventCount > MAX_DOT_COUNT && '+'}
+      </Text>
       {fastIcon && <Icon name={fastIcon} size={10} color="fast" style={styles.fastMarker} />}
       {cell.hasFeast && (
         <Icon name="coptic-cross" size={10} color="feast" style={styles.feastMarker} />
@@ -126,12 +124,11 @@ const useStyles = createStylesHook((palette) => ({
     fontSize: 11,
     lineHeight: 14,
     letterSpacing: -0.3,
+    textAlign: 'center',
     color: palette.textSecondary,
   },
   feastText: { color: palette.feast },
-  dots: { height: 10, flexDirection: 'row', alignItems: 'center', gap: 3, marginTop: 1 },
-  dot: { width: 6, height: 6, borderRadius: 3 },
-  plus: { fontFamily: FONTS.bold, fontSize: 11, lineHeight: 11, color: palette.textSecondary },
+  dot: { fontFamily: ICON_FONT, fontSize: 7.5, letterSpacing: 1 },
   fastMarker: { position: 'absolute', top: 2, start: 2 },
   feastMarker: { position: 'absolute', top: 2, end: 2 },
 }));

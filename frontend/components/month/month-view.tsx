@@ -22,7 +22,7 @@ import { MonthPage } from './month-page';
 import { TodayCard } from './today-card';
 
 /** Six rows at font scale 1. The view scrolls rather than shrink them further. */
-const MIN_GRID_HEIGHT = 6 * 61;
+const MIN_GRID_HEIGHT = 6 * 65;
 
 export function MonthView(): ReactNode {
   const styles = useStyles();

@@ -9,7 +9,11 @@ import type { ColorName } from '@/styles/palettes';
 
 export type IconName = keyof typeof Ionicons.glyphMap | 'coptic-cross';
 
-const ICON_FONT = Ionicons.getFontFamily();
+export const ICON_FONT = Ionicons.getFontFamily();
+
+export function getIconGlyph(name: keyof typeof Ionicons.glyphMap): string {
+  return String.fromCodePoint(Number(Ionicons.glyphMap[name]));
+}
 
 interface IconProps {
   name: IconName;
@@ -29,7 +33,7 @@ export function Icon({ name, size = 20, color = 'link', style }: IconProps): Rea
         allowFontScaling={false}
         style={[{ fontFamily: ICON_FONT, fontSize: size, color: palette[color] }, style]}
       >
-        {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+        {getIconGlyph(name)}
       </Text>
     );
   }
