@@ -1,4 +1,4 @@
-import { buildIsoDate, type IsoDate } from '../dates/iso-date';
+import { buildIsoDate, getDateParts, type IsoDate } from '../dates/iso-date';
 import { convertWallTime } from '../dates/time-zone';
 import {
   buildWallTime,
@@ -7,6 +7,7 @@ import {
   type TimeOfDay,
   type WallTime,
 } from '../dates/wall-time';
+import { memoize } from '../memoize';
 import { IcsEventError } from './problems';
 import type { IcsComponent, IcsProperty } from './properties';
 import type { ReadContext } from './read-context';
@@ -42,24 +43,23 @@ export function repairZoneParameter(property: IcsProperty): IcsProperty {
   };
 }
 
-function parseDatePart(value: string): IsoDate {
-  const year = value.startsWith(UNKNOWN_YEAR) ? UNKNOWN_YEAR_SUBSTITUTE : value.slice(0, 4);
-  const month = value.slice(4, 6);
-  const day = value.slice(6, 8);
-  const date = `${year}-${month}-${day}`;
-  const isInEveryYear = month >= '01' && month <= '12' && day >= '01' && day <= '28';
-  if (!isInEveryYear && buildIsoDate(Number(year), Number(month), Number(day)) !== date) {
-    throw new IcsEventError('invalidDate');
-  }
+/** `digits` is YYYYMMDD. */
+const parseDatePart = memoize((digits: string): IsoDate => {
+  const date = toIsoDate(
+    digits.startsWith(UNKNOWN_YEAR) ? UNKNOWN_YEAR_SUBSTITUTE + digits.slice(4) : digits,
+  );
+  const { year, month, day } = getDateParts(date);
+  if (buildIsoDate(year, month, day) !== date) throw new IcsEventError('invalidDate');
   return date;
-}
+});
 
-function parseTimePart(value: string): TimeOfDay {
-  const hour = value.slice(9, 11);
-  const minute = value.slice(11, 13);
+/** `digits` is HHMM. */
+const parseTimePart = memoize((digits: string): TimeOfDay => {
+  const hour = digits.slice(0, 2);
+  const minute = digits.slice(2);
   if (hour > '23' || minute > '59') throw new IcsEventError('invalidDate');
   return `${hour}:${minute}`;
-}
+});
 
 /** A time in an unknown zone is reported for `component` and becomes floating. */
 export function parseDateValue(
@@ -70,11 +70,11 @@ export function parseDateValue(
   const { parameters, value: writtenValue } = repairZoneParameter(property);
   const value = writtenValue.toUpperCase();
   if (!DATE_TIME_PATTERN.test(value)) throw new IcsEventError('invalidDate');
-  const date = parseDatePart(value);
+  const date = parseDatePart(value.slice(0, 8));
   if (!value.includes('T'))
     return { wallTime: buildWallTime(date, '00:00'), isDate: true, zone: null };
 
-  const wallTime = buildWallTime(date, parseTimePart(value));
+  const wallTime = buildWallTime(date, parseTimePart(value.slice(9, 13)));
   const isDate = parameters.value === 'date';
   if (value.endsWith('Z')) return { wallTime, isDate, zone: 'UTC' };
   const zone = parameters.tzid

@@ -47,6 +47,7 @@ export function matchEvents(
   fileEvents: readonly EventRecord[],
   storedEvents: readonly EventRecord[],
 ): (EventRecord | undefined)[] {
+  if (storedEvents.length === 0) return [];
   const index = indexByUid(storedEvents);
   const exactMatches = fileEvents.map(({ sourceUid }) => index.get(sourceUid));
   const matchedEvents = new Set(exactMatches);

@@ -11,8 +11,10 @@ export const PART_OF_PROPERTY = 'X-NOFRI-PART-OF';
 export interface IcsComponent {
   /** In upper case. */
   name: string;
-  /** Unfolded content lines by upper-case property name. A line is parsed when it is read. */
-  lines: Map<string, string[]>;
+  /** The first unfolded content line of each upper-case property name. It is parsed when it is read. */
+  lines: Map<string, string>;
+  /** The later lines of a name. Few components have any, and an array for every name is slow. */
+  repeatedLines: { name: string; line: string }[] | null;
   children: IcsComponent[];
   /** False when the END line is missing. */
   isComplete: boolean;
@@ -66,20 +68,24 @@ function parseProperty(line: string): IcsProperty {
 
 /** Omits properties whose value is empty. */
 export function listProperties(component: IcsComponent, name: string): IcsProperty[] {
-  const lines = component.lines.get(name);
-  return lines ? lines.map(parseProperty).filter(({ value }) => value) : [];
+  const firstLine = component.lines.get(name);
+  if (!firstLine) return [];
+  const laterEntries = component.repeatedLines?.filter((entry) => entry.name === name) ?? [];
+  return [firstLine, ...laterEntries.map(({ line }) => line)]
+    .map(parseProperty)
+    .filter(({ value }) => value);
 }
 
 /** A property whose value is empty counts as absent. */
 export function findProperty(component: IcsComponent, name: string): IcsProperty | undefined {
-  const line = component.lines.get(name)?.[0];
+  const line = component.lines.get(name);
   const property = line ? parseProperty(line) : undefined;
   return property?.value ? property : undefined;
 }
 
 /** Returns '' when the property is absent. */
 export function readValue(component: IcsComponent, name: string): string {
-  const line = component.lines.get(name)?.[0];
+  const line = component.lines.get(name);
   if (!line) return '';
   return line.includes(';') ? parseProperty(line).value : parseValue(line);
 }

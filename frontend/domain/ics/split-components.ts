@@ -1,3 +1,4 @@
+import { memoize } from '../memoize';
 import type { Steps } from '../steps';
 import { checkEventCount } from './problems';
 import type { IcsComponent } from './properties';
@@ -6,7 +7,14 @@ const CHUNK_LENGTH = 16_384;
 const TOP_LEVEL_NAMES = new Set(['VEVENT', 'VTODO', 'VJOURNAL', 'VTIMEZONE']);
 
 function createComponent(name: string): IcsComponent {
-  return { name, lines: new Map(), children: [], isComplete: false, hasInvalidLine: false };
+  return {
+    name,
+    lines: new Map(),
+    repeatedLines: null,
+    children: [],
+    isComplete: false,
+    hasInvalidLine: false,
+  };
 }
 
 /** Finds the start of the first content line after `minIndex`, so that no folded line is divided. */
@@ -49,30 +57,32 @@ function closeComponent(stack: IcsComponent[], name: string): void {
   stack.length = Math.max(index, 1);
 }
 
-function addLine(stack: IcsComponent[], line: string): void {
-  const component = stack[stack.length - 1];
-  const colonIndex = line.indexOf(':');
-  if (colonIndex === -1) {
-    component.hasInvalidLine = true;
-    return;
+/** `prefix` is a content line up to its first colon. */
+function parsePropertyName(prefix: string): string {
+  return prefix.split(';', 1)[0].toUpperCase();
+}
+
+function addLines(stack: IcsComponent[], lines: string[], getName: typeof parsePropertyName): void {
+  let component = stack[stack.length - 1];
+  for (const line of lines) {
+    const colonIndex = line.indexOf(':');
+    if (colonIndex === -1) {
+      component.hasInvalidLine = true;
+      continue;
+    }
+    const name = getName(line.slice(0, colonIndex));
+    if (name === 'BEGIN' || name === 'END') {
+      const value = line.slice(colonIndex + 1).trim();
+      const updateStack = name === 'BEGIN' ? openComponent : closeComponent;
+      updateStack(stack, value.toUpperCase());
+      component = stack[stack.length - 1];
+    } else if (component.lines.has(name)) {
+      component.repeatedLines ??= [];
+      component.repeatedLines.push({ name, line });
+    } else {
+      component.lines.set(name, line);
+    }
   }
-  const semicolonIndex = line.indexOf(';');
-  const hasParameters = semicolonIndex !== -1 && semicolonIndex < colonIndex;
-  const name = line.slice(0, hasParameters ? semicolonIndex : colonIndex).toUpperCase();
-  if (name === 'BEGIN' || name === 'END') {
-    const updateStack = name === 'BEGIN' ? openComponent : closeComponent;
-    updateStack(
-      stack,
-      line
-        .slice(colonIndex + 1)
-        .trim()
-        .toUpperCase(),
-    );
-    return;
-  }
-  const lines = component.lines.get(name);
-  if (lines) lines.push(line);
-  else component.lines.set(name, [line]);
 }
 
 /**
@@ -82,11 +92,12 @@ function addLine(stack: IcsComponent[], line: string): void {
 export function* splitComponents(text: string): Steps<IcsComponent> {
   const calendar = createComponent('VCALENDAR');
   const stack = [calendar];
+  const getName = memoize(parsePropertyName);
   let eventCount = 0;
   for (let startIndex = 0; startIndex < text.length;) {
     const endIndex = findChunkEnd(text, startIndex + CHUNK_LENGTH);
     const childCount = calendar.children.length;
-    for (const line of listContentLines(text.slice(startIndex, endIndex))) addLine(stack, line);
+    addLines(stack, listContentLines(text.slice(startIndex, endIndex)), getName);
     eventCount += calendar.children
       .slice(childCount)
       .filter(({ name }) => name === 'VEVENT').length;
