@@ -70,7 +70,6 @@ async function shareCalendar(browser) {
   const owner = await launchPhone(browser, seed);
   await tapControls(owner, 'Calendars', /^Family,/, /^Share this calendar/, 'Share calendar');
   await signIn(owner, createEmail(), 'Mariam');
-  await tapControl(owner, 'Continue without uploading');
   const code = await owner.getByText(CODE_PATTERN).innerText();
   return { owner, code, calendarId: seed.calendars[0].id };
 }

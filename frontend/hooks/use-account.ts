@@ -11,7 +11,7 @@ export function useAccount(): Account | null {
  * Returns a function that opens Sign-in unless an account with a display name is signed in. It
  * resolves once the calling screen has the focus again: with false if the user did not finish.
  */
-export function useRequireAccount(): () => Promise<boolean> {
+export function useRequireAccount(targetCalendarId?: string): () => Promise<boolean> {
   const navigation = useNavigation();
   const { session, sync } = useStores();
   const hasAccount = (): boolean =>
@@ -24,6 +24,6 @@ export function useRequireAccount(): () => Promise<boolean> {
         unsubscribe();
         resolve(hasAccount());
       });
-      navigation.navigate('SignIn');
+      navigation.navigate('SignIn', { targetCalendarId });
     });
 }

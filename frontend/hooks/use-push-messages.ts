@@ -10,6 +10,7 @@ import { t } from '@/locales/i18n';
 import { useRequestNotificationPermission } from './use-notification-permission';
 import { useOpenEvent } from './use-open-event';
 import { useOverlay } from './use-overlay';
+import { useCloseSheets } from './use-sheets';
 
 function countSharedCalendars(calendars: readonly CalendarRecord[]): number {
   return calendars.filter(({ kind }) => kind === 'shared').length;
@@ -36,12 +37,14 @@ export function usePushMessages(): void {
   const { device, push } = useStores();
   const { showToast } = useOverlay();
   const openEvent = useOpenEvent();
+  const closeSheets = useCloseSheets();
   const tappedMessage = useAppStore('push', (state) => state.tappedMessage);
   usePushPermission();
 
   const handleTap = useEffectEvent(async function openMessage(message: PushData): Promise<void> {
     const result = await push.getState().openMessage(message);
     if (result.ok) {
+      await closeSheets();
       const nextDate = findNextOccurrenceDate(result.value, device.getState().today);
       return openEvent(result.value, nextDate ?? getDatePart(result.value.start));
     }

@@ -16,7 +16,8 @@ export type SharingRoutes = {
   /** `shouldShare` is set for a calendar that was just created as a shared one. */
   CalendarSettings: { calendarId: string; shouldShare?: boolean };
   JoinCalendar: { code?: string };
-  SignIn: undefined;
+  /** The action that continues afterwards uploads `targetCalendarId`, so Sign-in does not offer it. */
+  SignIn: { targetCalendarId?: string } | undefined;
   DisplayName: undefined;
   DeleteAccount: undefined;
   EventDetails: { eventId: string; occurrenceDate: IsoDate };

@@ -19,13 +19,13 @@ async function tapPush(eventId, script = {}) {
 
 test('a row names who added a shared event and its assignees', async () => {
   await openDay();
-  const name = 'Hymns class, 4:00 – 5:00 pm, Added by Bishoy, Church hall, Assigned to Mina';
+  const name = 'Hymns class, 4:00 – 5:00 pm, Church hall, Added by Bishoy, Assigned to Mina';
   expect(screen.getByRole('button', { name })).toBeVisible();
 });
 
 test('an edit is marked as pending until it is sent', async () => {
   const services = await openDay({ pendingEventIds: ['lunch'] }, { isOnline: false });
-  expect(screen.getByText(/Pending/)).toHaveTextContent('1:00 – 2:00 pm · Added by you · Pending');
+  expect(screen.getByText(/Pending/)).toHaveTextContent('Added by you · Pending');
   await act(async () => services.account.setOnline(true));
   await advanceTime();
   expect(screen.queryByText(/Pending/)).toBeNull();

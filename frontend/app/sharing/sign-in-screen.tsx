@@ -25,18 +25,23 @@ function getInitialStep({ account, session, sync }: Stores): Step {
   return isSignedIn ? 'displayName' : 'method';
 }
 
-/** For a user who has authenticated. */
-function getNextStep({ session, calendars }: Stores): Step {
-  if (!session.getState().account?.displayName) return 'displayName';
-  return calendars.getState().calendars.some(({ kind }) => kind === 'local') ? 'upload' : 'done';
-}
-
-export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
+export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactNode {
   const stores = useStores();
   const [step, setStep] = useState(() => getInitialStep(stores));
   const [email, setEmail] = useState(() => stores.session.getState().account?.email ?? '');
-  const showNextStep = (): void => setStep(getNextStep(stores));
+  const [localCalendars] = useState(() =>
+    stores.calendars
+      .getState()
+      .calendars.filter(
+        ({ id, kind }) => kind === 'local' && id !== route.params?.targetCalendarId,
+      ),
+  );
   useAutoClose(step === 'done');
+
+  function showNextStep(): void {
+    if (!stores.session.getState().account?.displayName) setStep('displayName');
+    else setStep(localCalendars.length > 0 ? 'upload' : 'done');
+  }
 
   function showCodeStep(address: string): void {
     setEmail(address);
@@ -75,7 +80,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
       {step === 'displayName' && (
         <DisplayNameForm submitLabel={t('account.continue')} onSaved={showNextStep} />
       )}
-      {step === 'upload' && <UploadStep onDone={navigation.goBack} />}
+      {step === 'upload' && <UploadStep calendars={localCalendars} onDone={navigation.goBack} />}
     </Screen>
   );
 }

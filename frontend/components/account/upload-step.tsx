@@ -15,15 +15,14 @@ import { FailureBanner } from './failure-banner';
 import { FormIntro } from './form-intro';
 
 interface UploadStepProps {
+  calendars: CalendarRecord[];
   onDone: () => void;
 }
 
 /** The choice of local calendars to upload, then its progress. */
-export function UploadStep({ onDone }: UploadStepProps): ReactNode {
-  const calendars = useAppStore('calendars', (state) => state.calendars);
+export function UploadStep({ calendars, onDone }: UploadStepProps): ReactNode {
   const uploadCalendars = useAppStore('sharing', (state) => state.uploadCalendars);
   const { isBusy, failure, runRequest } = useRequest('inline');
-  const [localCalendars] = useState(calendars.filter(({ kind }) => kind === 'local'));
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [hasStarted, setHasStarted] = useState(false);
 
@@ -41,7 +40,7 @@ export function UploadStep({ onDone }: UploadStepProps): ReactNode {
   }
 
   if (hasStarted) {
-    const selectedCalendars = localCalendars.filter(({ id }) => selectedIds.includes(id));
+    const selectedCalendars = calendars.filter(({ id }) => selectedIds.includes(id));
     return <UploadStatus calendars={selectedCalendars} onDone={onDone} />;
   }
   return (
@@ -52,7 +51,7 @@ export function UploadStep({ onDone }: UploadStepProps): ReactNode {
         message={t('account.upload.message')}
       />
       <Card>
-        {localCalendars.map((calendar) => (
+        {calendars.map((calendar) => (
           <CalendarOption
             key={calendar.id}
             calendar={calendar}
@@ -91,10 +90,7 @@ function CalendarOption({ calendar, ...optionProps }: CalendarOptionProps): Reac
   );
 }
 
-function UploadStatus({
-  calendars,
-  onDone,
-}: UploadStepProps & { calendars: CalendarRecord[] }): ReactNode {
+function UploadStatus({ calendars, onDone }: UploadStepProps): ReactNode {
   const isFinished = useAppStore('sync', ({ uploads }) => Object.keys(uploads).length === 0);
   const phase = isFinished ? 'finished' : 'running';
   return (

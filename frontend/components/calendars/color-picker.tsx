@@ -32,7 +32,7 @@ export function ColorPicker({ value, onChange }: ColorPickerProps): ReactNode {
             onPress={() => onChange(color)}
             style={[styles.target, { width }]}
           >
-            <ColorDot color={color} size={32} />
+            <ColorDot color={color} size={30} />
             {color === value && <Icon name="checkmark" color="onLink" style={styles.checkmark} />}
           </Touchable>
         );
@@ -42,7 +42,7 @@ export function ColorPicker({ value, onChange }: ColorPickerProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 6 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 2, paddingVertical: 6 },
   target: { height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   checkmark: { position: 'absolute' },
 });

@@ -15,7 +15,9 @@ export function MemberList({ calendar }: { calendar: CalendarRecord }): ReactNod
   const [isExpanded, setIsExpanded] = useState(false);
   const members = listMembers(calendar);
   const count = members.length;
-  const visibleMembers = isExpanded ? members : members.slice(0, COLLAPSED_ROW_COUNT);
+  const visibleMembers = members.filter(
+    ({ uid }, index) => isExpanded || index < COLLAPSED_ROW_COUNT || uid === calendar.accountUid,
+  );
   return (
     <Section title={t('sharing.members.title', { count, max: LIMITS.memberCount })}>
       {visibleMembers.map((member) => (

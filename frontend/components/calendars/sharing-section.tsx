@@ -26,7 +26,7 @@ export function SharingSection({ calendar, shouldShare }: SharingSectionProps): 
   const { id, name, kind } = calendar;
   const { uploadCalendars, shareCalendar, issueInvite } = useAppStore('sharing', (state) => state);
   const { requestConfirmation } = useOverlay();
-  const requireAccount = useRequireAccount();
+  const requireAccount = useRequireAccount(id);
   const eventCount = useEventCount(id);
   const { isBusy, runRequest } = useRequest('toast');
 

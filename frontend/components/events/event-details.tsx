@@ -71,16 +71,6 @@ export function EventDetails({ event, calendar, occurrenceDate }: EventDetailsPr
             </AppText>
           </View>
         </View>
-        {creatorText && (
-          <ListRow
-            icon="lock-closed-outline"
-            title={creatorText}
-            subtitle={t('sharing.event.readOnly')}
-          />
-        )}
-        {assigneesText && <DetailRow icon="people-outline" text={assigneesText} />}
-      </Card>
-      <Card>
         <DetailRow
           icon="calendar-outline"
           text={dateText}
@@ -97,6 +87,16 @@ export function EventDetails({ event, calendar, occurrenceDate }: EventDetailsPr
         )}
         {location && <DetailRow icon="location-outline" text={location} />}
         {notes && <DetailRow icon="document-text-outline" text={notes} />}
+      </Card>
+      <Card>
+        {creatorText && (
+          <ListRow
+            icon="lock-closed-outline"
+            title={creatorText}
+            subtitle={t('sharing.event.readOnly')}
+          />
+        )}
+        {assigneesText && <DetailRow icon="people-outline" text={assigneesText} />}
       </Card>
     </>
   );

@@ -29,18 +29,18 @@ export function OccurrenceRow({ occurrence, date }: OccurrenceRowProps): ReactNo
   const calendar = useCalendar(event.calendarId);
   const isPending = useAppStore('sync', (state) => state.pendingEventIds.has(event.id));
   const assigneeNames = listAssigneeNames(event, calendar);
-  // The location is last, because a long one is truncated.
   const details = [
     describeOccurrenceTime(occurrence, date, useIs24HourClock()),
-    describeCreator(event, calendar),
-    isPending && t('sharing.event.pending'),
     event.location,
   ].filter(Boolean);
+  const syncDetails = [
+    describeCreator(event, calendar),
+    isPending && t('sharing.event.pending'),
+  ].filter(Boolean);
+  const labelParts = [event.title, ...details, ...syncDetails, describeAssignees(assigneeNames)];
   return (
     <Touchable
-      aria-label={[event.title, ...details, describeAssignees(assigneeNames)]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => openEvent(event, occurrenceDate)}
       style={styles.row}
     >
@@ -52,10 +52,14 @@ export function OccurrenceRow({ occurrence, date }: OccurrenceRowProps): ReactNo
         <AppText variant="secondary" numberOfLines={3}>
           {details.join(' · ')}
         </AppText>
+        {syncDetails.length > 0 && <AppText variant="secondary">{syncDetails.join(' · ')}</AppText>}
       </View>
-      {isPending && <Icon name="cloud-upload-outline" size={17} color="textSecondary" />}
-      {event.reminders.length > 0 && (
-        <Icon name="notifications-outline" size={17} color="textSecondary" />
+      {(isPending || event.reminders.length > 0) && (
+        <Icon
+          name={isPending ? 'cloud-upload-outline' : 'notifications-outline'}
+          size={17}
+          color="textSecondary"
+        />
       )}
       {assigneeNames.length > 0 && <AssigneeAvatars names={assigneeNames} />}
     </Touchable>

@@ -58,7 +58,7 @@ export const account = {
       title: 'Uploading',
       message: 'You don’t have to wait. If you close Nofri, the upload carries on next time.',
     },
-    finished: { title: 'Uploaded', message: 'Sign in on another device to see your events there.' },
+    finished: { title: 'Uploaded', message: 'Your events now show wherever you sign in.' },
     label: 'Uploading {{name}}',
     progress_zero: 'Uploading',
     progress_one: '{{uploadedCount}} of {{count}} event uploaded',

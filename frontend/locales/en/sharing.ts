@@ -92,7 +92,7 @@ export const sharing = {
     addedBySelf: 'Added by you',
     assignedTo: 'Assigned to {{names}}',
     pending: 'Pending',
-    readOnly: 'Only the person who added an event can change it.',
+    readOnly: 'Only they can change it.',
     assignedReminders: 'For whoever added it and those assigned',
     remove: 'Remove event',
     removeTitle: 'Remove “{{title}}”?',
