@@ -19,8 +19,10 @@ test.each([
   [
     'FREQ=WEEKLY',
     { start: '2027-03-09T10:00', rrule: 'FREQ=WEEKLY;BYDAY=TU' },
-    ['this', 'following', 'all'],
+    ['this', 'following'],
   ],
+  ['FREQ=WEEKLY', { start: '2027-03-17T10:00' }, ['this', 'following']],
+  ['FREQ=WEEKLY', { start: '2027-03-10T08:00' }, ['this', 'following', 'all']],
   ['FREQ=WEEKLY', { rrule: 'FREQ=DAILY' }, ['following', 'all']],
   ['FREQ=WEEKLY', { rrule: 'FREQ=WEEKLY;COUNT=9' }, ['following', 'all']],
   ['FREQ=WEEKLY', { rrule: null }, ['following', 'all']],
@@ -29,4 +31,10 @@ test.each([
   const event = buildEvent({ rrule });
   const edited = { ...getOccurrenceContent(event, '2027-03-10'), ...changes };
   expect(listSaveScopes(event, '2027-03-10', edited)).toEqual(expected);
+});
+
+test('changing the date of the first occurrence offers "all"', () => {
+  const event = buildEvent({ rrule: 'FREQ=WEEKLY' });
+  const edited = { ...getOccurrenceContent(event, '2027-03-03'), start: '2027-03-02T10:00' };
+  expect(listSaveScopes(event, '2027-03-03', edited)).toEqual(['this', 'all']);
 });

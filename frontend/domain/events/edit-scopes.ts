@@ -6,7 +6,7 @@ import { getOccurrenceContent } from './occurrence-content';
 import { getRulePattern, isSamePattern, isSamePeriod } from './rule-pattern';
 import { hasOccurrenceAfter, hasOccurrenceBefore } from './series-dates';
 import { isEndingKept } from './series-edits';
-import { countShiftDays, createDateMapper } from './series-move';
+import { countShiftDays } from './series-move';
 
 export type EditScope = 'this' | 'following' | 'all';
 
@@ -28,7 +28,7 @@ function isRepeatKept(initial: EventContent, edited: EventContent): boolean {
 
 /**
  * Like `listDeleteScopes`, without `this` when the repeat was edited, and without `all` when a later
- * occurrence moved to a date that the earlier ones cannot follow.
+ * occurrence changed its date, because `all` must keep the first date of the series.
  */
 export function listSaveScopes(
   event: EventRecord,
@@ -40,10 +40,7 @@ export function listSaveScopes(
   const isApplicable: Record<EditScope, boolean> = {
     this: isRepeatKept(initial, edited),
     following: true,
-    all:
-      !scopes.includes('following') ||
-      countShiftDays(initial, edited) === 0 ||
-      createDateMapper(initial, edited)(getDatePart(event.start)) !== null,
+    all: !scopes.includes('following') || countShiftDays(initial, edited) === 0,
   };
   return scopes.filter((scope) => isApplicable[scope]);
 }

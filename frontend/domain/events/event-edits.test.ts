@@ -113,8 +113,19 @@ describe('saving this or following', () => {
     expect(formatDates(changes)).toEqual(['02-17 02-24 03-03 03-10', '02-03 02-10']);
   });
 
-  test('an edited count starts at the split', () => {
-    const changes = editEvent(buildSeries('FREQ=WEEKLY;COUNT=6'), '2027-02-17', 'following', {
+  test.each([
+    [7, '03-03 03-10 03-17'],
+    [5, '03-03'],
+    [2, '03-03'],
+  ])('COUNT=6 edited to %i on the fifth occurrence is a total', (count, expected) => {
+    const changes = editEvent(buildSeries('FREQ=WEEKLY;COUNT=6'), '2027-03-03', 'following', {
+      rrule: `FREQ=WEEKLY;COUNT=${count}`,
+    });
+    expect(formatDates(changes)).toEqual([expected, '02-03 02-10 02-17 02-24']);
+  });
+
+  test('a count added to an unbounded series starts at the split', () => {
+    const changes = editEvent(buildSeries('FREQ=WEEKLY'), '2027-02-17', 'following', {
       rrule: 'FREQ=WEEKLY;COUNT=2',
     });
     expect(formatDates(changes)).toEqual(['02-17 02-24', '02-03 02-10']);
@@ -166,19 +177,19 @@ describe('saving all', () => {
   });
 
   test.each([
-    ['FREQ=WEEKLY;UNTIL=20270224', '2027-02-10', '2027-02-17', '2027-02-18', '02-04 02-18 02-25'],
-    ['FREQ=DAILY;COUNT=4', '2027-02-04', '2027-02-05', '2027-02-06', '02-04 02-06 02-07'],
-    ['FREQ=MONTHLY;COUNT=4', '2027-05-03', '2027-03-03', '2027-02-27', '01-27 02-27 03-27'],
+    ['FREQ=WEEKLY;UNTIL=20270224', '2027-02-10', '2027-02-03', '2027-02-04', '02-04 02-18 02-25'],
+    ['FREQ=DAILY;COUNT=4', '2027-02-04', '2027-02-03', '2027-02-04', '02-04 02-06 02-07'],
+    ['FREQ=MONTHLY;COUNT=4', '2027-05-03', '2027-02-03', '2027-01-27', '01-27 02-27 03-27'],
     [
       'FREQ=MONTHLY;BYDAY=1WE;COUNT=4',
       '2027-03-03',
-      '2027-04-07',
-      '2027-04-01',
+      '2027-02-03',
+      '2027-02-04',
       '02-04 04-01 05-06',
     ],
-    ['FREQ=WEEKLY;BYDAY=FR;COUNT=3', '2027-02-03', '2027-02-12', '2027-02-13', '02-06 02-13'],
+    ['FREQ=WEEKLY;BYDAY=FR;COUNT=3', '2027-02-03', '2027-02-05', '2027-02-06', '02-06 02-13'],
   ])(
-    '%s without %s moves as a whole when %s moves to %s',
+    '%s without %s moves as a whole when its first occurrence, %s, moves to %s',
     (rrule, exdate, date, newDate, expected) => {
       const event = buildSeries(rrule, { exdates: [exdate], sourceUid: 'uid' });
       const changes = editEvent(event, date, 'all', { start: `${newDate}T10:00` });
@@ -191,11 +202,11 @@ describe('saving all', () => {
   );
 
   test.each([
-    ['2027-02-09', '02-02 02-09'],
-    ['2027-02-11', '02-04 02-11'],
+    ['2027-02-02', '02-02 02-09'],
+    ['2027-02-04', '02-04 02-11'],
   ])('a series with a cutoffDate keeps its length when it moves to %s', (newDate, expected) => {
     const event = buildSeries('FREQ=WEEKLY', { cutoffDate: '2027-02-17' });
-    const changes = editEvent(event, '2027-02-10', 'all', { start: `${newDate}T10:00` });
+    const changes = editEvent(event, '2027-02-03', 'all', { start: `${newDate}T10:00` });
     expect(formatDates(changes)).toEqual([expected]);
     expect(changes.removedIds).toEqual([]);
   });

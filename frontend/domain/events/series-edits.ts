@@ -47,8 +47,9 @@ function moveExceptions(
 }
 
 /**
- * The series from `occurrenceDate` onwards, with the edit applied. An unedited COUNT is reduced to
- * the remaining count; an edited one counts from this occurrence.
+ * The series from `occurrenceDate` onwards, with the edit applied. The editor shows an existing COUNT
+ * as the total, so the earlier dates are subtracted from it, down to the edited occurrence alone. A
+ * COUNT that replaces another ending starts at `occurrenceDate`.
  */
 export function editFollowingOccurrences(
   event: EventRecord,
@@ -57,21 +58,22 @@ export function editFollowingOccurrences(
 ): SeriesContent {
   const initial = getOccurrenceContent(event, occurrenceDate);
   const series = moveExceptions(event, initial, edited);
-  if (!series.rrule) return series;
+  if (!initial.rrule || !series.rrule) return series;
   const ending = parseEnding(series.rrule, series);
-  if (ending.type !== 'count' || !isEndingKept(initial, edited)) return series;
+  if (ending.type !== 'count' || parseEnding(initial.rrule, initial).type !== 'count')
+    return series;
 
   const earlierRange = {
     startDate: getDatePart(event.start),
     endDate: addDays(occurrenceDate, -1),
   };
-  const count = ending.count - listScheduledDates(event, earlierRange).length;
+  const count = Math.max(1, ending.count - listScheduledDates(event, earlierRange).length);
   return { ...series, rrule: replaceEnding(series.rrule, { type: 'count', count }, series) };
 }
 
 /**
- * The whole series with the edit of one occurrence applied. Its first date changes only when the
- * edit moves that occurrence to another date and the pattern follows.
+ * The whole series with the edit of one occurrence applied. `edited` may have another date only when
+ * `occurrenceDate` is the first occurrence; `listSaveScopes` ensures this.
  */
 export function editAllOccurrences(
   event: EventRecord,
@@ -90,10 +92,9 @@ export function editAllOccurrences(
     return editFollowingOccurrences(event, occurrenceDate, edited);
   }
 
-  const series = moveExceptions(event, initial, edited);
+  const series = { ...edited, exdates: event.exdates, cutoffDate: null };
   // Without a rule, the one event that remains is the occurrence that the editor showed.
   if (!series.rrule) return series;
-  const startDate = createDateMapper(initial, edited)(firstDate) ?? firstDate;
-  const rrule = rebaseRrule(series.rrule, getDatePart(edited.start), startDate);
-  return { ...series, ...moveSchedule(edited, startDate), rrule };
+  const rrule = rebaseRrule(series.rrule, occurrenceDate, firstDate);
+  return { ...series, ...moveSchedule(edited, firstDate), rrule };
 }
