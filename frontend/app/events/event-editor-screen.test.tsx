@@ -97,6 +97,23 @@ test('moving the start moves the end, the Coptic dates and the weekly repeat', a
   expect(screen.getByText('Every week on Tuesday')).toBeOnTheScreen();
 });
 
+test('correcting a mistaken start date restores the end date of the repeat', async () => {
+  await openEditor({ rrule: 'FREQ=WEEKLY;BYDAY=WE;UNTIL=20270317' });
+  await pickValue('Start date', '2027-05-19');
+  await pickValue('Start date', '2027-03-03');
+  expect(screen.getByLabelText(/^Repeat,/)).toHaveAccessibleName(/17 Mar/);
+});
+
+test('correcting a mistaken start date restores the chosen last weekday', async () => {
+  await openEditor();
+  await pickValue('Start date', '2027-02-26');
+  await pressControl(/^Repeat,/);
+  await pressControl(/last Friday/, 'radio');
+  await pickValue('Start date', '2027-02-19');
+  await pickValue('Start date', '2027-02-26');
+  expect(screen.getByLabelText(/^Repeat,/)).toHaveAccessibleName(/last Friday/);
+});
+
 test('an end before the start blocks Save until it is corrected', async () => {
   await openEditor();
   await pickValue('End time', '09:00');

@@ -9,7 +9,6 @@ import { Sheet } from '@/components/ui/sheet';
 import { listRepeatChoices } from '@/domain/editor/repeat-draft';
 import { parseRepeat } from '@/domain/events/repeat-rule';
 import { describeFrequency, describeRepeat, getRepeatNote } from '@/domain/events/repeat-text';
-import type { ScheduleStart } from '@/domain/events/schedule';
 import { useFirstWeekday } from '@/hooks/use-device';
 import { useSheet } from '@/hooks/use-sheet';
 import { t } from '@/locales/i18n';
@@ -51,7 +50,7 @@ function RepeatSheet({
   );
 }
 
-export function RepeatField({ schedule }: { schedule: ScheduleStart }): ReactNode {
+export function RepeatField({ schedule, onSelect }: Omit<RepeatFormProps, 'rrule'>): ReactNode {
   const { value: rrule, onChange } = useController<EventContent, 'rrule'>({ name: 'rrule' }).field;
   const { isOpen, openSheet, closeSheet } = useSheet();
   const isImported = rrule !== null && parseRepeat(rrule, schedule).frequency === 'custom';
@@ -72,6 +71,7 @@ export function RepeatField({ schedule }: { schedule: ScheduleStart }): ReactNod
           onSelect={(nextRrule) => {
             closeSheet();
             onChange(nextRrule);
+            onSelect(nextRrule);
           }}
         />
       )}

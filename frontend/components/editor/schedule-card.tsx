@@ -27,10 +27,17 @@ export function ScheduleCard(): ReactNode {
   const { error: endError } = useController({ control, name: 'end' }).fieldState;
   const schedule = { allDay, start, end, tz };
   const lastTimedSchedule = useRef<Schedule>(null);
+  // `adjustRrule` is lossy, so it always receives the chosen rule and never its own result.
+  const chosenRepeat = useRef({ rrule: getValues('rrule'), schedule });
 
   function setSchedule(nextSchedule: Schedule): void {
-    const rrule = adjustRrule(getValues('rrule'), schedule, nextSchedule);
+    const chosen = chosenRepeat.current;
+    const rrule = adjustRrule(chosen.rrule, chosen.schedule, nextSchedule);
     setValues({ ...nextSchedule, rrule }, { shouldDirty: true, shouldValidate: true });
+  }
+
+  function recordChosenRepeat(rrule: string | null): void {
+    chosenRepeat.current = { rrule, schedule };
   }
 
   function toggleAllDay(): void {
@@ -69,7 +76,7 @@ export function ScheduleCard(): ReactNode {
           onChange={(value) => setSchedule({ ...schedule, tz: value })}
         />
       )}
-      <RepeatField schedule={schedule} />
+      <RepeatField schedule={schedule} onSelect={recordChosenRepeat} />
     </Card>
   );
 }
