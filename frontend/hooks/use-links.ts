@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useServices, useStores } from '@/context/runtime';
+import type { IsoDate } from '@/domain/dates/iso-date';
+import { hasOccurrenceOn } from '@/domain/events/series-dates';
 import { isAppLink, parseLink } from '@/domain/links';
 import { t } from '@/locales/i18n';
 
@@ -24,6 +26,17 @@ export function useOpenLink(): (url: string) => Promise<void> {
     if (message) showToast({ message });
   }
 
+  function openOccurrence(eventId: string, occurrenceDate: IsoDate): void {
+    const event = events.getState().findEvent(eventId);
+    if (!event) return showCurrentMonth(t('app.links.missingEvent'));
+    // A single event opens on its current date, whatever `occurrenceDate` is.
+    if (!event.rrule || hasOccurrenceOn(event, occurrenceDate)) {
+      return openEvent(event, occurrenceDate);
+    }
+    showDate(occurrenceDate, 'day');
+    showToast({ message: t('app.links.missingOccurrence') });
+  }
+
   return async (url) => {
     await closeSheets();
     const target = parseLink(url);
@@ -40,12 +53,8 @@ export function useOpenLink(): (url: string) => Promise<void> {
         return navigation.navigate('Synaxarium', { date: target.date });
       case 'join':
         return navigation.navigate('JoinCalendar', { code: target.code });
-      case 'event': {
-        const event = events.getState().findEvent(target.eventId);
-        return event
-          ? openEvent(event, target.occurrenceDate)
-          : showCurrentMonth(t('app.links.missingEvent'));
-      }
+      case 'event':
+        return openOccurrence(target.eventId, target.occurrenceDate);
       default:
         return showCurrentMonth(t('app.links.malformed'));
     }

@@ -110,11 +110,37 @@ test('the today button returns from another month', async () => {
 
 test.each([
   ['nofri://day/2027-02-30', 'That link doesn’t lead anywhere in Nofri.'],
-  ['nofri://event/deleted/2027-01-30', 'That event is no longer in your calendar.'],
+  [
+    'nofri://event/deleted/2027-01-30',
+    'That event has been deleted or moved, perhaps to another calendar.',
+  ],
 ])('launching with %s opens Month with a message', async (initialLink, message) => {
   await renderApp({ initialLink });
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(screen.getByText('January 2027')).toBeOnTheScreen();
+});
+
+test.each([{ exdates: ['2027-03-10'] }, { cutoffDate: '2027-03-10' }, { rrule: 'FREQ=MONTHLY' }])(
+  'a link to an occurrence that %j excludes opens its Day with a message',
+  async (overrides) => {
+    await renderApp({
+      seed: seedEvents({ id: 'dentist', rrule: 'FREQ=WEEKLY', ...overrides }),
+      initialLink: 'nofri://event/dentist/2027-03-10',
+    });
+    expect(
+      await screen.findByText('That event has been changed or deleted on this day.'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('1 Paremhotep 1743')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Title')).toBeNull();
+  },
+);
+
+test('a link with the former date of a single event opens that event', async () => {
+  await renderApp({
+    seed: seedEvents({ id: 'dentist' }),
+    initialLink: 'nofri://event/dentist/2027-03-10',
+  });
+  expect(await screen.findByLabelText('Start date, Wed 3 Mar')).toBeOnTheScreen();
 });
 
 test('a screen reader turns the page from the title', async () => {

@@ -96,6 +96,10 @@ export function findPreviousOccurrenceDate(event: EventRecord, maxDate: IsoDate)
   return null;
 }
 
+export function hasOccurrenceOn(event: EventRecord, date: IsoDate): boolean {
+  return listOccurrenceDates(event, { startDate: date, endDate: date }).length > 0;
+}
+
 export function hasOccurrenceBefore(event: EventRecord, date: IsoDate): boolean {
   return findPreviousOccurrenceDate(event, addDays(date, -1)) !== null;
 }

@@ -13,6 +13,7 @@ export const app = {
   },
   links: {
     malformed: 'That link doesn’t lead anywhere in Nofri.',
-    missingEvent: 'That event is no longer in your calendar.',
+    missingEvent: 'That event has been deleted or moved, perhaps to another calendar.',
+    missingOccurrence: 'That event has been changed or deleted on this day.',
   },
 } as const;
