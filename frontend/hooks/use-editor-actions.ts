@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 
 import { useStores } from '@/context/runtime';
 import type { CalendarRecord } from '@/domain/calendars/calendar-record';
-import { type EditTarget, normalizeContent } from '@/domain/editor/event-draft';
+import { type EventDraft, normalizeContent } from '@/domain/editor/event-draft';
 import { type EditScope, listDeleteScopes, listSaveScopes } from '@/domain/events/edit-scopes';
 import { t } from '@/locales/i18n';
 
@@ -23,10 +23,8 @@ interface EditorActions {
 }
 
 /** Save and Delete, with their dialogs. Each closes the editor only after its write succeeds. */
-export function useEditorActions(
-  target: EditTarget | undefined,
-  hasUnsavedChanges: boolean,
-): EditorActions {
+export function useEditorActions(draft: EventDraft, hasUnsavedChanges: boolean): EditorActions {
+  const { target } = draft;
   const navigation = useNavigation();
   const { calendars, events, settings } = useStores();
   const { requestChoice, showToast, showSaveError } = useOverlay();
@@ -92,7 +90,7 @@ export function useEditorActions(
     if (calendar.id !== lastCalendarId && calendar.id !== target?.baseEvent.calendarId) {
       await settings.getState().updateSettings({ lastCalendarId: calendar.id });
     }
-    await writeContent(content, scope, target);
+    await writeContent(content, scope, draft);
     if (calendar.hidden) reportHiddenCalendar(calendar);
     return true;
   }

@@ -2,19 +2,19 @@ import type { EventContent } from '@nofri/contracts/event';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useServices, useStores } from '@/context/runtime';
-import type { EditTarget } from '@/domain/editor/event-draft';
-import { saveDraft } from '@/domain/editor/save-draft';
+import type { EditTarget, EventDraft } from '@/domain/editor/event-draft';
+import { saveDraft, saveDraftAsNew } from '@/domain/editor/save-draft';
 import type { EditScope } from '@/domain/events/edit-scopes';
 import type { EditContext } from '@/domain/events/event-changes';
-import { createEvent, deleteEvent } from '@/domain/events/event-edits';
+import { deleteEvent } from '@/domain/events/event-edits';
 import { t } from '@/locales/i18n';
 
 import { useOverlay } from './use-overlay';
 
 /** Each function rejects when its write fails. */
 interface EventWrites {
-  /** Adds an event when there is no `target`, or when its event has been removed. */
-  writeContent: (content: EventContent, scope: EditScope, target?: EditTarget) => Promise<void>;
+  /** Adds an event when `draft` has no `target`, or when its event has been removed. */
+  writeContent: (content: EventContent, scope: EditScope, draft: EventDraft) => Promise<void>;
   /** Offers Undo once the deletion is stored. */
   writeDeletion: (scope: EditScope, target: EditTarget) => Promise<void>;
 }
@@ -49,11 +49,12 @@ export function useEventWrites(): EventWrites {
   }
 
   return {
-    async writeContent(content, scope, target) {
+    async writeContent(content, scope, draft) {
+      const { target } = draft;
       const currentEvent = target && findEvent(target.baseEvent.id);
       const changes = currentEvent
         ? saveDraft(target, currentEvent, content, scope, getEditContext())
-        : createEvent(content, getEditContext());
+        : saveDraftAsNew(draft, content, getEditContext());
       const options = { baseEvent: target?.baseEvent, shouldNotify: !target };
       // False during the write: the editor can unmount before the write completes.
       isNewRecordOrphaned.current = false;

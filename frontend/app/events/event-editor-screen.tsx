@@ -59,11 +59,5 @@ export function EventEditorScreen({ navigation, route: { params } }: EditorScree
       </Screen>
     );
   }
-  return (
-    <EventForm
-      key={draft.mode}
-      draft={draft}
-      onDuplicate={(initialContent) => setDraft({ mode: 'copy', initialContent })}
-    />
-  );
+  return <EventForm key={draft.mode} draft={draft} onDuplicate={setDraft} />;
 }

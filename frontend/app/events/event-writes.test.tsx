@@ -94,6 +94,20 @@ test('Duplicate saves an editable copy and leaves the original', async () => {
   ]);
 });
 
+test.each([
+  ['2027-03-10', '03 Dentist, 10 Dentist, 10 Doctor, 24 Dentist, 24 Doctor'],
+  ['2027-03-09', '03 Dentist, 09 Doctor, 10 Dentist, 23 Doctor, 24 Dentist'],
+])('a copy of a series that starts on %s has the remaining dates', async (startDate, expected) => {
+  const series = { rrule: 'FREQ=WEEKLY;COUNT=4', exdates: ['2027-03-17'] };
+  const services = await openEditor(series, { date: '2027-03-10' });
+  await pressControl('Duplicate event');
+  await typeText('Title', 'Doctor');
+  await pickValue('Start date', startDate);
+  expect(screen.getByLabelText(/^Repeat,/)).toHaveAccessibleName(/3 times/);
+  await pressControl('Save');
+  expect(await describeMarch(services)).toBe(expected);
+});
+
 test('saving into a hidden calendar says so and offers to show it', async () => {
   await openNewEditor({ seed: { calendars: [buildCalendar({ hidden: true })] } });
   await typeText('Title', 'Swim');

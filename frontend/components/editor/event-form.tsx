@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { FormHeader } from '@/components/ui/headers';
 import { Screen } from '@/components/ui/screen';
-import type { EventDraft } from '@/domain/editor/event-draft';
+import { createCopyDraft, type EventDraft } from '@/domain/editor/event-draft';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useEditorActions } from '@/hooks/use-editor-actions';
 import { useOverlay } from '@/hooks/use-overlay';
@@ -23,7 +23,7 @@ import { ScheduleCard } from './schedule-card';
 
 interface EventFormProps {
   draft: EventDraft;
-  onDuplicate: (content: EventContent) => void;
+  onDuplicate: (copy: EventDraft) => void;
 }
 
 export function EventForm({ draft, onDuplicate }: EventFormProps): ReactNode {
@@ -36,7 +36,7 @@ export function EventForm({ draft, onDuplicate }: EventFormProps): ReactNode {
   });
   const { isDirty } = useFormState({ control: form.control });
   const { isBusy, failedAction, saveContent, deleteTarget } = useEditorActions(
-    target,
+    draft,
     isDirty || mode === 'copy',
   );
 
@@ -76,7 +76,7 @@ export function EventForm({ draft, onDuplicate }: EventFormProps): ReactNode {
               color="link"
               label={t('events.duplicate')}
               disabled={isBusy}
-              onPress={() => onDuplicate(form.getValues())}
+              onPress={() => onDuplicate(createCopyDraft(target, form.getValues()))}
             />
             <ActionRow
               icon="trash-outline"

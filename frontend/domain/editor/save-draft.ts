@@ -2,9 +2,20 @@ import type { EventContent, EventRecord } from '@nofri/contracts/event';
 
 import type { EditScope } from '../events/edit-scopes';
 import type { EditContext, EventChanges } from '../events/event-changes';
-import { saveEvent } from '../events/event-edits';
+import { createEvent, duplicateEvent, saveEvent } from '../events/event-edits';
 import { forwardEdits } from '../sync/event-fields';
-import type { EditTarget } from './event-draft';
+import type { EditTarget, EventDraft } from './event-draft';
+
+/** Adds a record for a new event, a copy, or an event that was removed while the editor was open. */
+export function saveDraftAsNew(
+  draft: EventDraft,
+  content: EventContent,
+  context: EditContext,
+): EventChanges {
+  if (draft.mode === 'new') return createEvent(content, context);
+  const { baseEvent, occurrenceDate } = draft.mode === 'copy' ? draft.source : draft.target;
+  return duplicateEvent(baseEvent, occurrenceDate, content, context);
+}
 
 /**
  * `saveEvent` for an event that may have changed while the editor was open. The store merges an edit

@@ -6,7 +6,7 @@ import type { EditScope } from './edit-scopes';
 import type { EditContext, EventChanges } from './event-changes';
 import { getOccurrenceContent } from './occurrence-content';
 import { hasOccurrenceAfter, hasOccurrenceBefore } from './series-dates';
-import { editAllOccurrences, editFollowingOccurrences, type SeriesContent } from './series-edits';
+import { copyFollowingOccurrences, editAllOccurrences, type SeriesContent } from './series-edits';
 
 /** The creator is left null: the store knows the account and sets it. */
 function buildRecord(series: SeriesContent, { now, newId }: EditContext): EventRecord {
@@ -48,9 +48,15 @@ export function createEvent(content: EventContent, context: EditContext): EventC
   return { upserts: [record], removedIds: [] };
 }
 
-/** Copies the whole series, with its deleted occurrences. */
-export function duplicateEvent(event: EventRecord, context: EditContext): EventChanges {
-  return { upserts: [buildRecord(getSeriesContent(event), context)], removedIds: [] };
+/** Adds the occurrences of `event` from `occurrenceDate` onwards as a new record, with the edit. */
+export function duplicateEvent(
+  event: EventRecord,
+  occurrenceDate: IsoDate,
+  edited: EventContent,
+  context: EditContext,
+): EventChanges {
+  const series = copyFollowingOccurrences(event, occurrenceDate, edited);
+  return { upserts: [buildRecord(series, context)], removedIds: [] };
 }
 
 /** Assignees are cleared, because they are members of the previous calendar. */
@@ -97,10 +103,9 @@ function splitSeries(
   context: EditContext,
 ): EventChanges {
   const rrule = scope === 'this' ? null : edited.rrule;
-  const series = editFollowingOccurrences(event, occurrenceDate, { ...edited, rrule });
-  const exdates = rrule ? series.exdates.filter((date) => date > series.start) : [];
+  const copy = duplicateEvent(event, occurrenceDate, { ...edited, rrule }, context);
   const { upserts, removedIds } = deleteEvent(event, occurrenceDate, scope, context);
-  return { upserts: [buildRecord({ ...series, exdates }, context), ...upserts], removedIds };
+  return { upserts: [...copy.upserts, ...upserts], removedIds };
 }
 
 /**

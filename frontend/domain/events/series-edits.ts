@@ -71,6 +71,17 @@ export function editFollowingOccurrences(
   return { ...series, rrule: replaceEnding(series.rrule, { type: 'count', count }, series) };
 }
 
+/** `editFollowingOccurrences` for a new record, which needs only the exdates after its start. */
+export function copyFollowingOccurrences(
+  event: EventRecord,
+  occurrenceDate: IsoDate,
+  edited: EventContent,
+): SeriesContent {
+  const series = editFollowingOccurrences(event, occurrenceDate, edited);
+  const exdates = event.rrule && series.rrule ? series.exdates : [];
+  return { ...series, exdates: exdates.filter((date) => date > series.start) };
+}
+
 /**
  * The whole series with the edit of one occurrence applied. `edited` may have another date only when
  * `occurrenceDate` is the first occurrence; `listSaveScopes` ensures this.
