@@ -10,6 +10,20 @@ test.each(['قداس', 'الانبا انطونيوس'])('arabic_search_normaliz
   expect(findHits([buildEvent({ title: 'قُدَّاس الأنبا أنطونيوس' })], query)).toHaveLength(1);
 });
 
+test.each([
+  ['St Mark’s café', 'marks', 1],
+  ['St Mark’s café', 'St. Mark', 1],
+  ['St Mark’s café', 'St.Mark', 1],
+  ['St Marks café', '“mark’s”, cafe?', 1],
+  ['School drop off', 'drop-off', 1],
+  ['X-ray', 'xray', 1],
+  ['قداس العيد', 'قداس، العيد؟', 1],
+  ['Orthodox prayer', 'x-ray', 0],
+  ['Room 10, 30 chairs', '10:30', 0],
+])('punctuation: the title %j and the query %j give %i hits', (title, query, expectedCount) => {
+  expect(findHits([buildEvent({ title })], query)).toHaveLength(expectedCount);
+});
+
 describe('fields', () => {
   const event = buildEvent({
     title: 'Mina’s dentist',

@@ -3,7 +3,7 @@ import type { EventRecord } from '@nofri/contracts/event';
 import { addDays, type IsoDate } from '../dates/iso-date';
 import { getDatePart } from '../dates/wall-time';
 import { buildSnippet } from '../search/highlight';
-import { foldText, listSearchTerms } from '../search/normalize';
+import { foldSearchText, listSearchTerms } from '../search/normalize';
 import { buildOccurrence } from './build-occurrence';
 import {
   compareOccurrences,
@@ -63,7 +63,7 @@ function getIndexEntry<T extends EventRecord>(
 
   const occurrence = event.deleted ? null : findListedOccurrence(event, context);
   if (!occurrence) return null;
-  const text = SEARCH_FIELDS.map((field) => foldText(event[field] ?? '')).join('\n');
+  const text = SEARCH_FIELDS.map((field) => foldSearchText(event[field] ?? '')).join('\n');
   const entry = {
     today,
     timeZone,
@@ -106,7 +106,7 @@ export function searchEvents<T extends EventRecord>(
 }
 
 function listUnmatchedTerms(terms: string[], text: string | null): string[] {
-  const foldedText = foldText(text ?? '');
+  const foldedText = foldSearchText(text ?? '');
   return terms.filter((term) => !foldedText.includes(term));
 }
 

@@ -8,6 +8,10 @@ test.each([
   ['قُدَّاس الأنبا أنطونيوس', 'الانبا انطونيوس', ['الأنبا أنطونيوس']],
   ['Große Straße', 'stras', ['Straß']],
   ['Dentist', 'dentist ent', ['Dentist']],
+  ['St Mark’s café', 'marks', ['Mark’s']],
+  ['St Mark’s café', 'St. Mark', ['St Mark']],
+  ['(St. Mark), hall', 'st mark', ['St. Mark']],
+  ['Next X-rays', 'x-ray', ['X-ray']],
   ['Dentist', 'school', []],
   ['Dentist', ' ', []],
 ])('in %j the query %j highlights %j', (text, query, expected) => {

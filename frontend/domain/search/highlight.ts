@@ -1,5 +1,5 @@
 import { memoize } from '../memoize';
-import { foldText, listSearchTerms } from './normalize';
+import { foldSearchText, foldText, listSearchTerms } from './normalize';
 
 /** UTF-16 offsets, as for `String.prototype.slice`. */
 export interface TextRange {
@@ -10,27 +10,29 @@ export interface TextRange {
 const SNIPPET_PREFIX_LENGTH = 20;
 const SNIPPET_SUFFIX_LENGTH = 100;
 
-const foldCharacter = memoize(foldText);
+const foldCharacter = memoize(foldSearchText);
+const isIgnoredMark = memoize((character: string) => foldText(character) === '');
 
-/** `offsets[index]` is the offset in `text` of the character that produced `foldedText[index]`. */
-function foldWithOffsets(text: string): { foldedText: string; offsets: number[] } {
+/** `sourceRanges[index]` covers the character that produced `foldedText[index]`, with its marks. */
+function foldWithRanges(text: string): { foldedText: string; sourceRanges: TextRange[] } {
   let foldedText = '';
-  let offset = 0;
-  const offsets: number[] = [];
+  let range = { start: 0, end: 0 };
+  const sourceRanges: TextRange[] = [];
   for (const character of text) {
+    if (!isIgnoredMark(character)) range = { start: range.end, end: range.end };
+    range.end += character.length;
     foldedText += foldCharacter(character);
-    while (offsets.length < foldedText.length) offsets.push(offset);
-    offset += character.length;
+    while (sourceRanges.length < foldedText.length) sourceRanges.push(range);
   }
-  return { foldedText, offsets: [...offsets, text.length] };
+  return { foldedText, sourceRanges };
 }
 
-/** Joins the ranges that overlap or that only white space separates. */
+/** Joins the ranges that overlap or that only white space and punctuation separate. */
 function mergeRanges(text: string, ranges: TextRange[]): TextRange[] {
   const merged: TextRange[] = [];
   for (const range of ranges.sort((left, right) => left.start - right.start)) {
     const previous = merged.at(-1);
-    if (previous && text.slice(previous.end, range.start).trim() === '') {
+    if (previous && foldSearchText(text.slice(previous.end, range.start)).trim() === '') {
       previous.end = Math.max(previous.end, range.end);
     } else {
       merged.push(range);
@@ -44,15 +46,13 @@ function mergeRanges(text: string, ranges: TextRange[]): TextRange[] {
  * the marks that follow their last letter.
  */
 export function findHighlightRanges(text: string, query: string): TextRange[] {
-  const { foldedText, offsets } = foldWithOffsets(text);
+  const { foldedText, sourceRanges } = foldWithRanges(text);
   const ranges: TextRange[] = [];
   for (const term of listSearchTerms(query)) {
     let index = foldedText.indexOf(term);
     while (index >= 0) {
-      let endIndex = index + term.length;
-      // A match can end inside a character that folds to several, such as ß.
-      while (offsets[endIndex] === offsets[endIndex - 1]) endIndex++;
-      ranges.push({ start: offsets[index], end: offsets[endIndex] });
+      const endIndex = index + term.length;
+      ranges.push({ start: sourceRanges[index].start, end: sourceRanges[endIndex - 1].end });
       index = foldedText.indexOf(term, endIndex);
     }
   }

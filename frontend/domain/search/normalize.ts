@@ -32,6 +32,13 @@ const REPLACEMENTS = new Map([
 ]);
 const REPLACED_CHARACTERS = new RegExp(`[${[...REPLACEMENTS.keys()].join('')}]`, 'g');
 
+/** ASCII and Arabic punctuation, as `foldText` leaves it, except the apostrophe. */
+const SEPARATORS = '-!"(),./:;?[\\]_{}«»¡¿·،؛؟';
+const PUNCTUATION = new RegExp(`[${SEPARATORS}']`, 'g');
+const LETTER_PAIR = `[^${SEPARATORS}\\s\\d]{2}`;
+/** Matches in "drop-off" and "St.Mark", but not in "x-ray", "U.S." or "10:30". */
+const WORD_SEPARATOR = new RegExp(`(${LETTER_PAIR})[${SEPARATORS}]+(?=${LETTER_PAIR})`, 'g');
+
 /** Folds each character independently of its neighbours, and leaves white space as it is. */
 export function foldText(text: string): string {
   if (!NON_ASCII.test(text)) return text.toLowerCase();
@@ -43,12 +50,21 @@ export function foldText(text: string): string {
     .replace(REPLACED_CHARACTERS, (character) => REPLACEMENTS.get(character) ?? character);
 }
 
-/** Removes the differences that search ignores: case, marks, letter variants and extra spaces. */
+/** Removes differences of case, marks, letter variants and extra spaces. */
 export function normalizeSearchText(text: string): string {
   return foldText(text).replace(/\s+/g, ' ').trim();
 }
 
-/** A text matches `query` when its normalized form contains every one of these terms. */
+/** `foldText` without punctuation. */
+export function foldSearchText(text: string): string {
+  return foldText(text).replace(PUNCTUATION, '');
+}
+
+/** A text matches `query` when its `foldSearchText` form contains every one of these terms. */
 export function listSearchTerms(query: string): string[] {
-  return normalizeSearchText(query).split(' ').filter(Boolean);
+  return normalizeSearchText(query)
+    .replace(WORD_SEPARATOR, '$1 ')
+    .replace(PUNCTUATION, '')
+    .split(' ')
+    .filter(Boolean);
 }
