@@ -101,6 +101,17 @@ test('Week draws the current time once', async () => {
   expect(screen.getAllByTestId('current-time-line')).toHaveLength(1);
 });
 
+test.each([
+  ['1900-01-01', /January 1900/, /day 31 December 1899|slots-1899/],
+  ['2099-12-31', /December 2099/, /day \d January 2100|slots-2100/],
+])('the Week of %s has no controls for unsupported dates', async (date, supported, unsupported) => {
+  await renderApp({ initialLink: `nofri://day/${date}` });
+  await pressControl('Week', 'radio');
+  expect(screen.getAllByRole('button', { name: supported })).not.toEqual([]);
+  expect(screen.queryAllByRole('button', { name: unsupported })).toEqual([]);
+  expect(screen.queryAllByTestId(unsupported)).toEqual([]);
+});
+
 test('the today button returns from another month', async () => {
   await renderApp({ initialLink: 'nofri://day/2031-05-05' });
   await pressControl('Month', 'radio');

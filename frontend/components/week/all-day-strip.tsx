@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
 import { createStylesHook } from '@/context/theme';
 import { findPrincipalFeast, getChurchDay } from '@/domain/church/church-day';
-import type { IsoDate } from '@/domain/dates/iso-date';
+import { type IsoDate, isSupportedDate } from '@/domain/dates/iso-date';
 import type { AllDayBar } from '@/domain/events/week-layout';
 import { useShowDate } from '@/hooks/use-show-date';
 import { t } from '@/locales/i18n';
@@ -36,7 +36,7 @@ function getBarFrame({ startDayIndex, dayCount, laneIndex }: AllDayBar): ViewSty
 function FeastCell({ date }: { date: IsoDate }): ReactNode {
   const styles = useStyles();
   const showDate = useShowDate();
-  const feast = findPrincipalFeast(getChurchDay(date));
+  const feast = isSupportedDate(date) && findPrincipalFeast(getChurchDay(date));
   return (
     <View style={styles.fill}>
       {feast && (

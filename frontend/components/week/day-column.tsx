@@ -5,7 +5,7 @@ import { type GestureResponderEvent, Pressable, StyleSheet, View } from 'react-n
 import { useAppStore } from '@/context/runtime';
 import { createStylesHook } from '@/context/theme';
 import { getChurchDay } from '@/domain/church/church-day';
-import type { IsoDate } from '@/domain/dates/iso-date';
+import { type IsoDate, isSupportedDate } from '@/domain/dates/iso-date';
 import type { TimedBlock } from '@/domain/events/week-layout';
 import { getMinuteOfDay, HOURS } from '@/domain/views/week-axis';
 import { useToday } from '@/hooks/use-device';
@@ -48,6 +48,7 @@ export function DayColumn({ date, blocks }: { date: IsoDate; blocks: TimedBlock[
     startTap(event);
   }
 
+  if (!isSupportedDate(date)) return <View style={styles.column} />;
   return (
     <View style={[styles.column, getChurchDay(date).fast !== 'none' && styles.fastColumn]}>
       <Pressable

@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { createStylesHook } from '@/context/theme';
 import { formatDate } from '@/domain/dates/format';
-import type { IsoDate } from '@/domain/dates/iso-date';
+import { type IsoDate, isSupportedDate } from '@/domain/dates/iso-date';
 import { buildMonthCell } from '@/domain/views/month-cells';
 import { useToday } from '@/hooks/use-device';
 import { useShowDate } from '@/hooks/use-show-date';
@@ -57,9 +57,13 @@ export function WeekHeader({ dates }: { dates: IsoDate[] }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.header}>
-      {dates.map((date) => (
-        <DayHeading key={date} date={date} />
-      ))}
+      {dates.map((date) =>
+        isSupportedDate(date) ? (
+          <DayHeading key={date} date={date} />
+        ) : (
+          <View key={date} style={styles.day} />
+        ),
+      )}
     </View>
   );
 }
