@@ -5,6 +5,7 @@ import { seedPractices } from '@nofri/dev/sample-data/seed-practices';
 import { practiceDataSchema } from '@/domain/practices/practice-data';
 import { buildDefaultContent } from '@/domain/practices/practice-defaults';
 import { buildChecklist } from '@/domain/practices/practice-log';
+import { countStreakDays } from '@/domain/practices/streak';
 
 import { loadCoreStores } from '../core-stores';
 import { loadPracticesStore } from './practices-store';
@@ -51,6 +52,28 @@ test('pausing a ticked practice keeps today’s tick', async () => {
   await store.getState().setDone(['prayer'], TODAY, true);
   await store.getState().updatePractice('prayer', { ...prayer, active: false });
   expect([listDoneStates(store, TODAY), listDoneStates(store, TOMORROW)]).toEqual([[true], []]);
+});
+
+test.each([{ active: false }, { days: [1] }])(
+  'the change %j applies from today once today is unticked',
+  async (changes) => {
+    const { store } = await loadStore({
+      practices: [prayer],
+      practiceLogs: [buildPracticeLog('prayer', [YESTERDAY, TODAY])],
+    });
+    await store.getState().updatePractice('prayer', { ...prayer, ...changes });
+    await store.getState().setDone(['prayer'], TODAY, false);
+    const { practices, logs } = store.getState();
+    expect(listDoneStates(store, TODAY)).toEqual([]);
+    expect(countStreakDays(practices, logs, TOMORROW)).toBe(1);
+  },
+);
+
+test('unticking without a deferred change keeps the identity of `practices`', async () => {
+  const { store } = await loadStore({ practices: [prayer] });
+  const { practices, setDone } = store.getState();
+  await setDone(['prayer'], TODAY, false);
+  expect(store.getState().practices).toBe(practices);
 });
 
 test('deleting a practice removes its log, and a later tick does not recreate it', async () => {

@@ -81,6 +81,21 @@ export async function loadPracticesStore(
     return isDoneOn(logs.findRecord(practiceId), today) ? addDays(today, 1) : today;
   }
 
+  /** Once `today` is unticked, a change that `getEffectiveDate` deferred applies from `today`. */
+  function applyDeferredChanges(practiceIds: readonly string[], today: IsoDate): Promise<void> {
+    return practices.write(() => ({
+      upserts: practices
+        .listRecords()
+        .filter(
+          ({ id, periods }) =>
+            practiceIds.includes(id) && periods.at(-1)?.startDate === addDays(today, 1),
+        )
+        .map((practice) =>
+          applyPracticeContent({ ...practice, updatedAt: getTimestamp() }, practice, today),
+        ),
+    }));
+  }
+
   function isNewerThanStored({ id, updatedAt }: Practice): boolean {
     const storedPractice = practices.findRecord(id);
     return !storedPractice || Date.parse(updatedAt) > Date.parse(storedPractice.updatedAt);
@@ -106,12 +121,15 @@ export async function loadPracticesStore(
       await practices.write(() => ({ removedIds: [practiceId] }));
       await logs.write(() => ({ removedIds: [practiceId] }));
     },
-    setDone: (practiceIds, date, isDone) =>
-      logs.write(() => ({
+    async setDone(practiceIds, date, isDone) {
+      await logs.write(() => ({
         upserts: practiceIds
           .filter((id) => practices.findRecord(id))
           .map((id) => setDoneOn(getLog(id), date, isDone)),
-      })),
+      }));
+      if (!isDone && date === device.getState().today)
+        await applyDeferredChanges(practiceIds, date);
+    },
     exportData: () => ({ practices: listPractices(), logs: logs.listRecords() }),
     async mergeData(data) {
       await logs.write(() => ({ upserts: data.logs.map((log) => mergeLogs(getLog(log.id), log)) }));
