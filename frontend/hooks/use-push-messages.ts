@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useAppStore, useStores } from '@/context/runtime';
 import type { CalendarRecord } from '@/domain/calendars/calendar-record';
 import { getDatePart } from '@/domain/dates/wall-time';
-import { findNextOccurrenceDate } from '@/domain/events/series-dates';
+import { findNextOccurrenceDate, findPreviousOccurrenceDate } from '@/domain/events/series-dates';
 import { t } from '@/locales/i18n';
 
 import { useRequestNotificationPermission } from './use-notification-permission';
@@ -45,8 +45,10 @@ export function usePushMessages(): void {
     const result = await push.getState().openMessage(message);
     if (result.ok) {
       await closeSheets();
-      const nextDate = findNextOccurrenceDate(result.value, device.getState().today);
-      return openEvent(result.value, nextDate ?? getDatePart(result.value.start));
+      const event = result.value;
+      const { today } = device.getState();
+      const date = findNextOccurrenceDate(event, today) ?? findPreviousOccurrenceDate(event, today);
+      return openEvent(event, date ?? getDatePart(event.start));
     }
     const retryAction = { label: t('common.retry'), onPress: () => openMessage(message) };
     showToast({

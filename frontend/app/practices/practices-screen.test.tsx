@@ -166,7 +166,9 @@ describe('the digest setting', () => {
     const { system } = await openTab('Settings', { promptResult: 'denied' });
     expect(screen.queryByText('Notifications are off')).toBeNull();
     await setSwitch('Feast, fast and saint', true);
-    expect(screen.getByText('The digest and your reminders can’t reach you.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Reminders, the digest and new shared events can’t reach you.'),
+    ).toBeOnTheScreen();
     await pressControl('Open system settings');
     expect(system.openSettingsCount).toBe(1);
   });

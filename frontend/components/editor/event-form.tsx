@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/card';
 import { FormHeader } from '@/components/ui/headers';
 import { Screen } from '@/components/ui/screen';
 import { createCopyDraft, type EventDraft } from '@/domain/editor/event-draft';
+import { describeCreator } from '@/domain/sharing/members';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useEditorActions } from '@/hooks/use-editor-actions';
 import { useOverlay } from '@/hooks/use-overlay';
@@ -94,11 +95,11 @@ export function EventForm({ draft, onDuplicate }: EventFormProps): ReactNode {
 }
 
 function CreatorNote({ event }: { event: EventRecord }): ReactNode {
-  const calendar = useCalendar(event.calendarId);
-  if (calendar?.kind !== 'shared' || !event.createdByName) return null;
+  const creator = describeCreator(event, useCalendar(event.calendarId));
+  if (!creator) return null;
   return (
     <AppText variant="secondary" style={styles.creator}>
-      {t('events.addedBy', { name: event.createdByName })}
+      {creator}
     </AppText>
   );
 }

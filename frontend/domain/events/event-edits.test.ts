@@ -254,3 +254,11 @@ describe('saving all', () => {
     },
   );
 });
+
+test('an edited occurrence of an imported series is identified as that occurrence of the file', () => {
+  const event = buildSeries('FREQ=WEEKLY', { sourceUid: 'choir' });
+  const edited = { ...getOccurrenceContent(event, '2027-02-10'), title: 'Concert' };
+  expect(saveEvent(event, '2027-02-10', edited, 'this', CONTEXT).upserts[0].sourceUid).toBe(
+    'choir#2027-02-10',
+  );
+});

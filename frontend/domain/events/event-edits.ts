@@ -1,7 +1,9 @@
 import type { EventContent, EventRecord } from '@nofri/contracts/event';
+import { LIMITS } from '@nofri/contracts/limits';
 
 import type { IsoDate } from '../dates/iso-date';
 import { getDatePart } from '../dates/wall-time';
+import { getOccurrenceUid } from '../ics/match-events';
 import type { EditScope } from './edit-scopes';
 import type { EditContext, EventChanges } from './event-changes';
 import { getOccurrenceContent } from './occurrence-content';
@@ -94,6 +96,12 @@ export function deleteEvent(
   return { upserts: [{ ...event, ...exclusion, updatedAt: now }], removedIds: [] };
 }
 
+/** Lets a later import match an edited occurrence with the same occurrence in the file. */
+function getDetachedSourceUid({ sourceUid }: EventRecord, occurrenceDate: IsoDate): string | null {
+  const occurrenceUid = sourceUid && getOccurrenceUid(sourceUid, occurrenceDate);
+  return occurrenceUid && occurrenceUid.length <= LIMITS.sourceUidLength ? occurrenceUid : null;
+}
+
 /** Deletes the occurrences in `scope` from `event` and adds their edited form as a new record. */
 function splitSeries(
   event: EventRecord,
@@ -105,7 +113,8 @@ function splitSeries(
   const rrule = scope === 'this' ? null : edited.rrule;
   const copy = duplicateEvent(event, occurrenceDate, { ...edited, rrule }, context);
   const { upserts, removedIds } = deleteEvent(event, occurrenceDate, scope, context);
-  return { upserts: [...copy.upserts, ...upserts], removedIds };
+  const sourceUid = scope === 'this' ? getDetachedSourceUid(event, occurrenceDate) : null;
+  return { upserts: [{ ...copy.upserts[0], sourceUid }, ...upserts], removedIds };
 }
 
 /**

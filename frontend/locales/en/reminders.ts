@@ -16,7 +16,7 @@ export const reminders = {
   },
   denied: {
     title: 'Notifications are off',
-    message: 'The digest and your reminders can’t reach you.',
+    message: 'Reminders, the digest and new shared events can’t reach you.',
     action: 'Open system settings',
     openFailed: 'Open your phone’s settings, find Nofri and allow notifications.',
   },
