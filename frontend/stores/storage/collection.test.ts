@@ -139,3 +139,40 @@ test('save then load returns the same event', async () => {
     { seed: 1743 },
   );
 });
+
+describe('a shard of more than 2 MB', () => {
+  const buildRecords = (character) =>
+    ['a1', 'a2', 'a3'].map((id) => ({ id, text: character.repeat(700_000) }));
+  let storage, collection;
+  beforeEach(async () => {
+    storage = createFakeStorage();
+    collection = await openCollection(storage);
+  });
+
+  test.each(['ⲁ', '🕯', 'a🕯'])(
+    'of %s is stored as valid UTF-8 values under 2 MB',
+    async (character) => {
+      const upserts = buildRecords(character);
+      await collection.write(() => ({ upserts }));
+      for (const key of await storage.getAllKeys()) {
+        const bytes = Buffer.from(await storage.getItem(key));
+        expect(bytes.length).toBeLessThan(2_000_000);
+        await storage.setItem(key, bytes.toString());
+      }
+      expect((await openCollection(storage)).listRecords()).toEqual(upserts);
+    },
+  );
+
+  test.each([1, 4])('is unchanged by a write interrupted after %i chunks', async (writeCount) => {
+    await collection.write(() => ({ upserts: buildRecords('x') }));
+    storage.remainingWriteCount = writeCount;
+    await expect(collection.write(() => ({ upserts: buildRecords('y') }))).rejects.toThrow('full');
+    expect((await openCollection(storage)).listRecords()).toEqual(buildRecords('x'));
+  });
+
+  test('leaves no chunk once its records are removed', async () => {
+    await collection.write(() => ({ upserts: buildRecords('x') }));
+    await writeIds(storage, [], ['a1', 'a2', 'a3']);
+    expect(await storage.getAllKeys()).toEqual(['nofri/notes/a']);
+  });
+});

@@ -1,6 +1,7 @@
 import { groupItems } from '@/domain/group-items';
 import type { KeyValueStorage } from '@/services/storage';
 
+import { createChunkedStorage } from './chunked-storage';
 import {
   type CollectionFormat,
   readShard,
@@ -29,7 +30,7 @@ export interface Collection<T> {
 }
 
 export async function loadCollection<T extends StoredRecord>(
-  storage: KeyValueStorage,
+  deviceStorage: KeyValueStorage,
   format: CollectionFormat<T>,
   onUnreadable: () => void,
 ): Promise<Collection<T>> {
@@ -39,7 +40,9 @@ export async function loadCollection<T extends StoredRecord>(
   const listeners: (() => void)[] = [];
   let lastWrite: Promise<unknown> = Promise.resolve();
 
-  const storedKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix)).sort();
+  const allKeys = await deviceStorage.getAllKeys();
+  const storage = createChunkedStorage(deviceStorage, allKeys);
+  const storedKeys = allKeys.filter((key) => key.startsWith(keyPrefix)).sort();
   await Promise.all(
     [...groupItems(storedKeys, (key) => key.split(SUCCESSOR_SUFFIX)[0])].map(
       async ([baseKey, keys]) =>

@@ -7,7 +7,7 @@ export interface StoredRecord {
 export interface CollectionFormat<T extends StoredRecord> {
   name: string;
   version: number;
-  /** Android cannot read a value over about 2 MB, so a collection that grows needs many shards. */
+  /** A write replaces a whole shard, so a collection that grows needs many shards. */
   getShardName: (id: string) => string;
   isRecord: (value: unknown) => value is T;
 }
@@ -23,9 +23,6 @@ export interface Shard<T> {
 
 /** Appended to the key of an unreadable value, which then stays untouched. */
 export const SUCCESSOR_SUFFIX = '~';
-
-/** iOS replaces a value atomically only while it is longer than 1,024 characters. */
-const MINIMUM_VALUE_LENGTH = 1025;
 
 async function readRecords<T extends StoredRecord>(
   storage: KeyValueStorage,
@@ -72,6 +69,6 @@ export async function writeShard<T>(
   { records, key, mergedKeys }: Shard<T>,
 ): Promise<void> {
   const value = JSON.stringify({ version, records: [...records.values()] });
-  await storage.setItem(key, value.padEnd(MINIMUM_VALUE_LENGTH));
+  await storage.setItem(key, value);
   await Promise.all(mergedKeys.map((mergedKey) => storage.removeItem(mergedKey)));
 }
