@@ -2,11 +2,7 @@ import { AppleAuthenticationScope, signInAsync } from 'expo-apple-authentication
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 
 import type { Credential } from '../backend';
-
-interface GoogleClientIds {
-  webClientId: string;
-  iosClientId?: string;
-}
+import type { GoogleClientIds } from './google-sign-in';
 
 export async function requestAppleCredential(): Promise<Credential | null> {
   const rawNonce = randomUUID();
@@ -25,19 +21,10 @@ export async function requestAppleCredential(): Promise<Credential | null> {
   }
 }
 
-export async function requestGoogleCredential({
-  webClientId,
-  iosClientId,
-}: GoogleClientIds): Promise<Credential | null> {
-  // The package throws at import where its native module is missing, as in Expo Go.
-  const { GoogleSignin } = await import('@react-native-google-signin/google-signin');
-  GoogleSignin.configure({ webClientId, iosClientId });
-  await GoogleSignin.hasPlayServices();
-  const response = await GoogleSignin.signIn();
-  if (response.type === 'cancelled') return null;
-  // Firebase holds the session. Ending Google's makes the next sign-in offer the account picker.
-  await GoogleSignin.signOut();
-  const { idToken } = response.data;
-  if (!idToken) throw new Error('Google sign-in returned no idToken; check webClientId.');
-  return { type: 'google', idToken };
+export async function requestGoogleCredential(
+  clientIds: GoogleClientIds,
+): Promise<Credential | null> {
+  // Google's package throws at import where its native module is missing, as in Expo Go.
+  const { signInWithGoogle } = await import('./google-sign-in');
+  return signInWithGoogle(clientIds);
 }
