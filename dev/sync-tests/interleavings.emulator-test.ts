@@ -6,10 +6,11 @@ import fc from 'fast-check';
 
 import { addDays } from '@/domain/dates/iso-date';
 import type { EventChanges } from '@/domain/events/event-changes';
-import { deleteEvent, moveEvent, saveEvent } from '@/domain/events/event-edits';
+import { deleteEvent, saveEvent } from '@/domain/events/event-edits';
 import { getOccurrenceContent } from '@/domain/events/occurrence-content';
 
 import { buildEvent } from '../sample-data/builders';
+import { moveEvent } from '../testing/move-event';
 import type { Client } from './client';
 import {
   addSyncedCalendar,
@@ -103,6 +104,13 @@ test.each([1742, 1743, 2027, 284])(
     /** By event id, in order of creation: the latest text written to each field, and every exdate. */
     const expectedEvents = new Map([[eventId, { texts: {}, exdates: [] as string[] }]]);
     const removedIds = new Set<string>();
+    /** By the id of the new record of a split or move. */
+    const originalIds = new Map<string, string>();
+
+    function hasRemovedOriginal(eventId: string): boolean {
+      const originalId = originalIds.get(eventId);
+      return !!originalId && (removedIds.has(originalId) || hasRemovedOriginal(originalId));
+    }
 
     function selectEvent({ stores }: Client, index: number): EventRecord | undefined {
       const events = [...expectedEvents.keys()].flatMap(
@@ -113,6 +121,8 @@ test.each([1742, 1743, 2027, 284])(
 
     function recordChanges(changes: EventChanges, edit: Edit): void {
       changes.removedIds.forEach((id) => removedIds.add(id));
+      const [newId, originalId] = [...changes.upserts.map(({ id }) => id), ...changes.removedIds];
+      if (originalId) originalIds.set(newId, originalId);
       const field = TEXT_FIELDS.find((name) => name === edit);
       for (const event of changes.upserts) {
         const { texts, exdates = [] } = expectedEvents.get(event.id) ?? {};
@@ -154,15 +164,18 @@ test.each([1742, 1743, 2027, 284])(
     for (const { network } of [phone, tablet]) network.shouldLoseAcknowledgement = false;
     await syncClients(phone, tablet, phone);
     for (const id of calendarIds) await expectConvergence(id, phone, tablet);
-    const { events, findEvent } = phone.stores.events.getState();
+    const orphanedEvents = [phone, tablet]
+      .flatMap(({ stores }) => stores.unsaved.getState().changes.map(({ event }) => event))
+      .filter(({ id }) => !removedIds.has(id));
+    expect(orphanedEvents.filter(({ id }) => !hasRemovedOriginal(id))).toEqual([]);
+    const keptEvents = [...phone.stores.events.getState().events, ...orphanedEvents];
     const liveEntries = [...expectedEvents].filter(([id]) => !removedIds.has(id));
-    expect(events).toHaveLength(liveEntries.length);
+    expect(keptEvents).toHaveLength(liveEntries.length);
     for (const [id, { texts, exdates }] of liveEntries) {
-      expect(findEvent(id)).toMatchObject({ ...texts, exdates: expect.arrayContaining(exdates) });
-    }
-    for (const { stores } of [phone, tablet]) {
-      const { changes } = stores.unsaved.getState();
-      expect(changes.filter(({ event }) => !removedIds.has(event.id))).toEqual([]);
+      expect(keptEvents.find((event) => event.id === id)).toMatchObject({
+        ...texts,
+        exdates: expect.arrayContaining(exdates),
+      });
     }
   },
 );

@@ -1,7 +1,8 @@
 import { describe, expect, test } from '@jest/globals';
 
-import { deleteEvent, moveEvent } from '@/domain/events/event-edits';
+import { deleteEvent } from '@/domain/events/event-edits';
 
+import { moveEvent } from '../testing/move-event';
 import {
   addEvent,
   addSyncedCalendar,
@@ -166,4 +167,22 @@ test('a move is one transaction, and keeps an edit that the other device made me
   const tombstone = await getServerEvents(calendarId).doc(eventId).get();
   const replacement = await getServerEvents(targetId).doc(context.newId).get();
   expect(tombstone.updateTime).toEqual(replacement.createTime);
+});
+
+test('a move whose transaction meets a tombstone creates nothing, and is kept under Not saved', async () => {
+  const { phone, tablet, calendarId, eventId } = await setUpTwoDevices();
+  const targetId = await addSyncedCalendar(phone, 'Work');
+  // In the background the tablet has no listeners, so only its transaction sees the tombstone.
+  tablet.stores.device.setState({ isForeground: false });
+  await syncClients(phone, tablet);
+  for (const client of [phone, tablet]) {
+    const changes = moveEvent(findEvent(client, eventId)!, targetId, createEditContext());
+    await client.stores.events.getState().applyChanges(changes);
+    await waitUntil(client.stores.sync, ({ pendingCount }) => pendingCount === 0);
+  }
+
+  await syncClients(tablet, phone);
+  expect(listTitles(phone)).toEqual(['Dentist']);
+  expect(tablet.stores.unsaved.getState().changes).toMatchObject([{ reason: 'eventDeleted' }]);
+  for (const id of [calendarId, targetId]) await expectConvergence(id, phone, tablet);
 });

@@ -1,7 +1,6 @@
 import { expect, test } from '@jest/globals';
 
-import { moveEvent } from '@/domain/events/event-edits';
-
+import { moveEvent } from '../testing/move-event';
 import { unwrapResult } from './client';
 import {
   addEvent,

@@ -61,6 +61,13 @@ async function startStores(services) {
       services.account.setOnline(isOnline);
       await runWorker();
     },
+    /** Replaces requests of the stub's remote account, and reconnects. */
+    async replaceRequests(getReplacements) {
+      const backend = await services.account.loadBackend();
+      const remote = backend.openAccount('mariam');
+      backend.openAccount = () => ({ ...remote, ...getReplacements(remote) });
+      await stores.sync.getState().syncNow();
+    },
     restart() {
       stopSync();
       return startStores(services);

@@ -25,7 +25,7 @@ export type Credential =
       givenName: string | null;
     };
 
-export type AuthUser = Omit<Account, keyof UserDocument>;
+type AuthUser = Omit<Account, keyof UserDocument>;
 
 export type ServerCalendar = CalendarDocument & { id: string };
 
@@ -35,7 +35,7 @@ export type FunctionCaller = <Name extends CallableName>(
 ) => Promise<CallableResponse<Name>>;
 
 /** A subscription ends with its first error. */
-export interface Observer<Value> {
+interface Observer<Value> {
   onValue: (value: Value) => void;
   onError: (error: unknown) => void;
 }
@@ -62,18 +62,24 @@ export interface RemoteAccount {
   updateCalendar(calendarId: string, changes: Partial<CalendarContent>): Promise<void>;
   readInvite(calendarId: string): Promise<InviteDocument | null>;
   readEvent(calendarId: string, eventId: string): Promise<EventDocument | null>;
-  /** Passes the events with `syncedAt >= cursor` to `onPage`, and awaits it before the next page. */
+  /**
+   * Passes the events with `syncedAt >= cursor` to `onPage`, oldest first, and awaits it before the
+   * next page. `lastSyncedAt` is that of the page's last event.
+   */
   pullEvents(
     calendarId: string,
     cursor: Instant,
-    onPage: (documents: EventDocument[]) => Promise<void>,
+    onPage: (documents: EventDocument[], lastSyncedAt?: Instant) => Promise<void>,
   ): Promise<void>;
   subscribeToEvents(
     calendarId: string,
     cursor: Instant,
     observer: Observer<EventUpdate>,
   ): Unsubscribe;
-  /** Merges `events` in one transaction, and resolves with their documents after it. */
+  /**
+   * Merges `events` in one transaction, and resolves with their documents after it. It does not
+   * create the new record of a split or move whose original is a tombstone.
+   */
   pushEvents(events: readonly StoredEvent[]): Promise<EventDocument[]>;
 }
 

@@ -1,7 +1,8 @@
 import { buildEvent } from '@nofri/dev/sample-data/builders';
 import { launchStores, runWorker } from '@nofri/dev/testing/launch-stores';
+import { moveEvent } from '@nofri/dev/testing/move-event';
 
-import { deleteEvent, moveEvent, saveEvent } from '@/domain/events/event-edits';
+import { deleteEvent, saveEvent } from '@/domain/events/event-edits';
 import { getOccurrenceContent } from '@/domain/events/occurrence-content';
 
 const CONTEXT = { now: '2027-01-30T14:41:00.000Z', newId: 'new' };

@@ -22,7 +22,7 @@ interface WriteContext {
   createId: () => string;
 }
 
-type GroupLink = Pick<PendingChange, 'groupId' | 'replacementId'>;
+type GroupLink = Pick<PendingChange, 'groupId' | 'replacementId' | 'originalId'>;
 
 /** Keeps the changes that the stored record received while the editor was open. */
 function rebaseChanges(
@@ -65,7 +65,8 @@ function linkRecords(changes: EventChanges, { findEvent }: WriteContext): Map<st
   if (newIds.length !== originals.length) return links;
   originals.forEach(({ id, pendingChange }, index) => {
     const groupId = pendingChange?.groupId ?? newIds[index];
-    links.set(id, { groupId, replacementId: newIds[index] }).set(newIds[index], { groupId });
+    links.set(id, { groupId, replacementId: newIds[index] });
+    links.set(newIds[index], { groupId, originalId: id });
   });
   return links;
 }
@@ -105,6 +106,7 @@ function queueEdit(
     pendingChange: {
       shouldNotify: pendingChange?.shouldNotify,
       groupId: groupId ?? pendingChange?.groupId,
+      originalId: pendingChange?.originalId,
       fieldUpdatedAt: { ...pendingChange?.fieldUpdatedAt, ...Object.fromEntries(stamps) },
     },
   };
@@ -139,10 +141,10 @@ export function planLocalWrite(
     const stored = findEvent(event.id);
     const account = findAccount(stored ?? event);
     if (!account) return { ...event, createdByUid: null, createdByName: null };
-    const groupId = links.get(event.id)?.groupId;
+    const link = links.get(event.id);
     return stored
-      ? queueEdit(stored, event, groupId, now)
-      : queueCreation(event, account, groupId ? { groupId } : { shouldNotify }, now);
+      ? queueEdit(stored, event, link?.groupId, now)
+      : queueCreation(event, account, link ?? { shouldNotify }, now);
   }
 
   const removedEvents = removedIds.flatMap((id) => findEvent(id) ?? []);

@@ -4,7 +4,7 @@ import type { CalendarRecord } from '../calendars/calendar-record';
 import { groupItems } from '../group-items';
 import { getServerStamp, isPending, type StoredEvent } from './stored-event';
 
-const MAX_BATCH_SIZE = 100;
+export const MAX_BATCH_SIZE = 100;
 
 /**
  * The estimate of server time is late by up to a second plus a response's latency, so a device
@@ -64,10 +64,13 @@ export function listCalendarIds(events: readonly StoredEvent[]): string[] {
 }
 
 /**
- * Divides `groups` into transactions of up to 100 events of one calendar. A group is never divided,
- * so the transaction of a move covers both of its calendars.
+ * Divides `groups` into transactions of up to `maxBatchSize` events of one calendar. A group is
+ * never divided, so the transaction of a move covers both of its calendars.
  */
-export function buildBatches(groups: readonly EventGroup[]): EventGroup[][] {
+export function buildBatches(
+  groups: readonly EventGroup[],
+  maxBatchSize = MAX_BATCH_SIZE,
+): EventGroup[][] {
   const batches: EventGroup[][] = [];
   const groupsByCalendars = groupItems(groups, (group) => listCalendarIds(group).join());
   for (const calendarGroups of groupsByCalendars.values()) {
@@ -75,7 +78,7 @@ export function buildBatches(groups: readonly EventGroup[]): EventGroup[][] {
     for (const group of calendarGroups) {
       if (group.length > remainingCount) {
         batches.push([]);
-        remainingCount = MAX_BATCH_SIZE;
+        remainingCount = maxBatchSize;
       }
       batches[batches.length - 1].push(group);
       remainingCount -= group.length;

@@ -3,7 +3,7 @@ import type { EventRecord } from '@nofri/contracts/event';
 
 import { forwardEdits, listChangedFields } from './event-fields';
 import { mergeServerEvent, toStoredEvent } from './merge';
-import { getStamp, isPending, type StoredEvent } from './stored-event';
+import { getStamp, hasUnsentContent, type StoredEvent } from './stored-event';
 
 type EventFinder = (eventId: string) => StoredEvent | undefined;
 
@@ -55,7 +55,7 @@ export function planServerWrite(
       if (!document.deleted) write.upserts.push(toStoredEvent(document));
     } else if (document.deleted) {
       write.removedIds.push(stored.id);
-      if (isPending(stored) && !stored.deleted) write.rejectedEvents.push(stored);
+      if (hasUnsentContent(stored)) write.rejectedEvents.push(stored);
     } else {
       const merged = mergeServerEvent(stored, document);
       if (merged !== stored) write.upserts.push(merged);

@@ -29,6 +29,8 @@ export const sessionSchema = z.object({
   lastSyncAt: z.number().nullable(),
   /** By calendar id: the local calendar that an attempt to delete the account copied it to. */
   localCopyIds: z.record(z.string(), z.string()).optional(),
+  /** True while a request to delete the account has had no answer, and so may have succeeded. */
+  isDeletionUnconfirmed: z.boolean().optional(),
 });
 
 export type Session = z.infer<typeof sessionSchema>;

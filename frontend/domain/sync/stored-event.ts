@@ -10,6 +10,8 @@ export interface PendingChange {
   groupId?: string;
   /** On the deleted record of a move: the id of the new record. */
   replacementId?: string;
+  /** On the new record of a split or move: the id of the record that it came from. */
+  originalId?: string;
 }
 
 /** A synced event with `deleted: true` keeps its content until the server has the tombstone. */
@@ -44,6 +46,12 @@ export function copyEvent(event: EventRecord, id: string, calendarId: string): E
  */
 export function isPending(event: StoredEvent): boolean {
   return event.pendingChange !== undefined || event.fieldUpdatedAt === undefined;
+}
+
+/** False if the pending change of `event`, if any, only deletes the event or some of its occurrences. */
+export function hasUnsentContent({ deleted, fieldUpdatedAt, pendingChange }: StoredEvent): boolean {
+  const editedFields = Object.keys(pendingChange?.fieldUpdatedAt ?? {});
+  return !deleted && (!fieldUpdatedAt || editedFields.some((field) => field !== 'cutoffDate'));
 }
 
 export function buildStamps(getFieldStamp: (field: MergeField) => number): FieldStamps {

@@ -24,6 +24,7 @@ import {
   where,
 } from 'firebase/firestore';
 
+import { listOrphanedEvents } from '@/domain/sync/event-groups';
 import { buildEventDocument } from '@/domain/sync/merge';
 import { listCalendarIds } from '@/domain/sync/outbox';
 import type { StoredEvent } from '@/domain/sync/stored-event';
@@ -76,10 +77,16 @@ export function createEventRequests(
     ]);
     // The rules refuse the read of a calendar unless `uid` is among its members.
     const calendars = calendarSnapshots.map((snapshot) => snapshot.data() as CalendarDocument);
-    return events.map((event, index) => {
+    const serverDocuments = eventSnapshots.map(parseEvent);
+    const orphanedEvents = listOrphanedEvents(
+      events.filter((_event, index) => !serverDocuments[index]),
+      events.filter((_event, index) => serverDocuments[index]?.deleted),
+    );
+    return events.flatMap((event, index) => {
+      if (orphanedEvents.includes(event)) return [];
       const { members, memberUids } = calendars[calendarIds.indexOf(event.calendarId)];
       const membership = { uid, displayName: members[uid].displayName, memberUids };
-      const serverDocument = parseEvent(eventSnapshots[index]);
+      const serverDocument = serverDocuments[index];
       const document = buildEventDocument(event, serverDocument, membership);
       if (document !== serverDocument) {
         transaction.set(eventSnapshots[index].ref, { ...document, syncedAt: serverTimestamp() });
@@ -96,7 +103,8 @@ export function createEventRequests(
       let pageQuery = firstPageQuery;
       for (;;) {
         const { docs } = await runRequest(() => getDocsFromServer(pageQuery));
-        await onPage(parseEvents(docs));
+        const lastSyncedAt: Timestamp | undefined = docs.at(-1)?.get('syncedAt');
+        await onPage(parseEvents(docs), lastSyncedAt && Math.floor(lastSyncedAt.toMillis()));
         if (docs.length < PAGE_SIZE) return;
         // The events of one transaction share a `syncedAt`, so a timestamp cannot mark a position.
         pageQuery = query(firstPageQuery, startAfter(docs.at(-1)));

@@ -6,13 +6,14 @@ import type { AccountServices, ProviderName } from '@/services/account';
 import { AccountError, hasFailureReason } from '@/services/account-error';
 import type { Credential } from '@/services/backend';
 
+import { PullError } from './connection';
 import { copyAccountToDevice } from './local-copy';
 import type { PushStore } from './push-store';
 import type { Replica } from './replica';
 import { captureResult, type Result } from './result';
 import { createSerialQueue } from './serial-queue';
 import { endSession, eraseAccount, startSession, type SuspendedRecords } from './session-writes';
-import { type ContextOpener, requireBackend } from './sync-context';
+import { type ContextOpener, requireBackend, type SyncContext } from './sync-context';
 import type { SyncWorker } from './sync-worker';
 
 /** `cancelled`: the user closed Apple's or Google's sheet, and nothing changed. */
@@ -61,14 +62,29 @@ async function requestCredential(
   );
 }
 
+/** `isDeletionUnconfirmed` is stored first, because the app may end before the response arrives. */
+async function requestDeletion(
+  { replica, remote, runExclusive }: SyncContext,
+  appleAuthorizationCode: string | null,
+): Promise<void> {
+  const wasUnconfirmed = replica.getSession()?.isDeletionUnconfirmed ?? false;
+  const setUnconfirmed = (isDeletionUnconfirmed: boolean): Promise<void> =>
+    runExclusive(() => replica.updateSession(() => ({ isDeletionUnconfirmed })));
+  await setUnconfirmed(true);
+  try {
+    await remote.callFunction('deleteAccount', { appleAuthorizationCode });
+  } catch (error) {
+    if (!hasFailureReason(error, 'timeout', 'unreachable')) await setUnconfirmed(wasUnconfirmed);
+    throw error;
+  }
+}
+
 export function createAccountStore(inputs: AccountInputs): AccountStore {
   const { services, replica, suspended, worker, push, openContext } = inputs;
   // A sign-in waits for the previous sign-out, whose last step would otherwise end it.
   const runSerially = createSerialQueue();
   /** A code works once, so its token is kept for a retry of the steps that follow. */
   let verification: { email: string; code: string; customToken: string } | undefined;
-  /** True after a deletion that failed without an answer, and so may have succeeded. */
-  let isDeletionUnconfirmed = false;
 
   function signIn(credential: Credential): Promise<void> {
     return runSerially(async () => {
@@ -78,7 +94,6 @@ export function createAccountStore(inputs: AccountInputs): AccountStore {
       const account = { ...user, ...(profile ?? userDocumentSchema.parse({})) };
       await replica.runExclusive(() => startSession(replica, suspended, account));
       verification = undefined;
-      isDeletionUnconfirmed = false;
     });
   }
 
@@ -95,17 +110,18 @@ export function createAccountStore(inputs: AccountInputs): AccountStore {
     credential: Credential | undefined,
   ): Promise<void> {
     // The sync delivers the user's pending edits to shared calendars, and completes the copy.
-    await worker.syncNow();
-    const { remote, runExclusive } = await openContext();
-    if (shouldKeepCopy) await runExclusive(() => copyAccountToDevice(replica));
+    await worker.syncNow().catch((error) => {
+      // After an interrupted deletion, the server refuses registrations until it is repeated.
+      if (hasFailureReason(error, 'accountDeleted')) return;
+      if (shouldKeepCopy || !(error instanceof PullError)) throw error;
+    });
+    const context = await openContext();
+    if (shouldKeepCopy) await context.runExclusive(() => copyAccountToDevice(replica));
     const appleAuthorizationCode =
       credential?.type === 'apple' ? credential.authorizationCode : null;
     // The worker is held back, so that it does not report the disappearing calendars.
     await worker.runBetweenCycles(async () => {
-      await remote.callFunction('deleteAccount', { appleAuthorizationCode }).catch((error) => {
-        isDeletionUnconfirmed ||= hasFailureReason(error, 'timeout', 'unreachable');
-        throw error;
-      });
+      await requestDeletion(context, appleAuthorizationCode);
       await signOut(eraseAccount);
     });
   }
@@ -117,7 +133,8 @@ export function createAccountStore(inputs: AccountInputs): AccountStore {
     try {
       await deleteServerAccount(shouldKeepCopy, credential);
     } catch (error) {
-      if (!isDeletionUnconfirmed || !hasFailureReason(error, 'unauthenticated')) throw error;
+      const isUnconfirmed = replica.getSession()?.isDeletionUnconfirmed;
+      if (!isUnconfirmed || !hasFailureReason(error, 'unauthenticated')) throw error;
       if (shouldKeepCopy) await replica.runExclusive(() => copyAccountToDevice(replica));
       await signOut(eraseAccount);
     }

@@ -112,7 +112,14 @@ export async function reassignIds(replica: Replica, calendar: CalendarRecord): P
       .map((event) => copyEvent(event, replica.createId(), calendarId)),
   }));
   await purgeCalendar(replica, calendar.id);
+  replica.reassignedCalendarIds.set(calendar.id, calendarId);
   return calendarId;
+}
+
+/** The current id of a local calendar that an open screen knows as `calendarId`. */
+export function resolveLocalCalendarId(replica: Replica, calendarId: string): string {
+  if (replica.calendars.findRecord(calendarId)?.kind === 'local') return calendarId;
+  return replica.reassignedCalendarIds.get(calendarId) ?? calendarId;
 }
 
 /** Frees `calendarId` for an account's calendar, so that a local one is never uploaded unasked. */

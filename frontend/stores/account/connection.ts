@@ -4,15 +4,19 @@ import type { Instant } from '@/domain/dates/time-zone';
 import { MILLISECONDS_PER_MINUTE } from '@/domain/dates/wall-time';
 import { isRegistered } from '@/domain/sync/calendar-changes';
 import { computeClockOffset } from '@/domain/sync/outbox';
-import { hasFailureReason } from '@/services/account-error';
+import { AccountError, hasFailureReason } from '@/services/account-error';
 import type { Unsubscribe } from '@/services/system';
 
 import { listAccountCalendars } from './calendar-writes';
+import { getFailureReason } from './result';
 import { storeCalendarList, storeServerEvents, verifyMembership } from './server-writes';
 import type { SyncContext } from './sync-context';
 
 /** `syncedAt` is a write's request time, so a write can commit after a pull with a later time. */
 const CURSOR_MARGIN_MS = 10 * MILLISECONDS_PER_MINUTE;
+
+/** A calendar could not be pulled. It is thrown only after all that is ready has been pushed. */
+export class PullError extends AccountError {}
 
 /** The state of sync from one foreground, reconnect or retry until the next. */
 export interface Connection extends SyncContext {
@@ -21,6 +25,8 @@ export interface Connection extends SyncContext {
   hasUpdates: () => boolean;
   /** Stores what the listeners have received, then pulls each calendar that is new to this connection. */
   pullUpdates: () => Promise<void>;
+  /** `pullUpdates` records a calendar's failure and continues. The next connection retries it. */
+  findPullError: () => PullError | undefined;
   /** Listens to the calendar list and to each pulled calendar, or to nothing. */
   setListening: (shouldListen: boolean) => void;
 }
@@ -54,6 +60,7 @@ export async function openConnection(
 
   const updates: (() => Promise<void>)[] = [];
   const pulledIds = new Set<string>();
+  const pullErrors = new Map<string, PullError>();
   const deletedPaths = new Set<string>();
   const eventListeners = new Map<string, Unsubscribe>();
   let calendarListener: Unsubscribe | undefined;
@@ -65,8 +72,10 @@ export async function openConnection(
     pulledIds.has(calendarId) && getCursor(calendarId) !== undefined;
   const listUnpulledIds = (): string[] =>
     listAccountCalendars(replica)
-      .filter((calendar) => isRegistered(calendar) && !isPulled(calendar.id))
-      .map(({ id }) => id);
+      .filter((calendar) => isRegistered(calendar) && !calendar.pendingChange?.removal)
+      .map(({ id }) => id)
+      .filter((id) => !isPulled(id));
+  const listPullableIds = (): string[] => listUnpulledIds().filter((id) => !pullErrors.has(id));
 
   function queueUpdate(update: () => Promise<void>): void {
     updates.push(update);
@@ -82,10 +91,10 @@ export async function openConnection(
     return storeServerEvents(context, currentDocuments);
   }
 
-  function storeCursor(calendarId: string, readTime: Instant): Promise<void> {
+  function storeCursor(calendarId: string, cursor: Instant): Promise<void> {
     return runExclusive(() =>
       replica.updateSession(({ cursors }) => ({
-        cursors: { ...cursors, [calendarId]: readTime - CURSOR_MARGIN_MS },
+        cursors: { ...cursors, [calendarId]: cursor },
       })),
     );
   }
@@ -102,9 +111,14 @@ export async function openConnection(
 
   async function pullCalendar(calendarId: string): Promise<void> {
     stopEventListener(calendarId);
-    const readTime = getServerTime();
-    await remote.pullEvents(calendarId, getCursor(calendarId) ?? 0, storeEvents);
-    await storeCursor(calendarId, readTime);
+    pulledIds.delete(calendarId);
+    const startCursor = getCursor(calendarId) ?? 0;
+    const endCursor = getServerTime() - CURSOR_MARGIN_MS;
+    await remote.pullEvents(calendarId, startCursor, async (documents, lastSyncedAt) => {
+      await storeEvents(documents);
+      if (lastSyncedAt) await storeCursor(calendarId, Math.min(lastSyncedAt, endCursor));
+    });
+    await storeCursor(calendarId, endCursor);
     pulledIds.add(calendarId);
   }
 
@@ -112,10 +126,10 @@ export async function openConnection(
     if (eventListeners.has(calendarId)) return;
     const unsubscribe = remote.subscribeToEvents(calendarId, getCursor(calendarId) ?? 0, {
       onValue({ documents, isCurrent }) {
-        const readTime = getServerTime();
+        const cursor = getServerTime() - CURSOR_MARGIN_MS;
         queueUpdate(async () => {
           await storeEvents(documents);
-          if (isCurrent && isPulled(calendarId)) await storeCursor(calendarId, readTime);
+          if (isCurrent && isPulled(calendarId)) await storeCursor(calendarId, cursor);
         });
       },
       onError: (error) => queueUpdate(() => handleReadError(calendarId, error)),
@@ -143,13 +157,19 @@ export async function openConnection(
     ...context,
     getServerTime,
     storeEvents,
-    hasUpdates: () => updates.length + listUnpulledIds().length > 0,
+    hasUpdates: () => updates.length + listPullableIds().length > 0,
     async pullUpdates() {
       for (const applyUpdate of updates.splice(0)) await applyUpdate();
-      for (const calendarId of listUnpulledIds()) {
-        await pullCalendar(calendarId).catch((error) => handleReadError(calendarId, error));
+      for (const calendarId of listPullableIds()) {
+        try {
+          await pullCalendar(calendarId).catch((error) => handleReadError(calendarId, error));
+        } catch (error) {
+          if (hasFailureReason(error, 'unauthenticated')) throw error;
+          pullErrors.set(calendarId, new PullError(getFailureReason(error), error));
+        }
       }
     },
+    findPullError: () => listUnpulledIds().flatMap((id) => pullErrors.get(id) ?? [])[0],
     setListening,
   };
 }

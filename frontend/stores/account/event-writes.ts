@@ -1,5 +1,6 @@
 import type { EventRecord } from '@nofri/contracts/event';
 
+import type { CalendarRecord } from '@/domain/calendars/calendar-record';
 import type { EventChanges } from '@/domain/events/event-changes';
 import { rebaseEdit } from '@/domain/sync/event-fields';
 import { type EditOptions, planLocalWrite } from '@/domain/sync/local-edits';
@@ -9,7 +10,10 @@ import { t } from '@/locales/i18n';
 
 import type { Replica } from './replica';
 
-/** The caller ends the Undo period by calling one of these. A failed `undo` can be repeated. */
+/**
+ * The caller ends the Undo period by calling one of these. A failed `undo` can be repeated. It fails
+ * if a sign-out or a deletion has removed the event's calendar from this device.
+ */
 export interface UndoHandle {
   undo: () => Promise<void>;
   commit: () => void;
@@ -66,11 +70,27 @@ function planWrite(replica: Replica, changes: EventChanges, options: EditOptions
   });
 }
 
+/** The synced new records of a split or move whose original was deleted while the editor was open. */
+function listOrphanedUpserts(
+  { calendars, events }: Replica,
+  { upserts, removedIds }: EventChanges,
+  { baseEvent }: EditOptions,
+): EventRecord[] {
+  const isSynced = ({ calendarId }: EventRecord): boolean =>
+    calendars.findRecord(calendarId)?.accountUid !== undefined;
+  if (!baseEvent || !isSynced(baseEvent) || events.findRecord(baseEvent.id)) return [];
+  const changedIds = [...upserts.map(({ id }) => id), ...removedIds];
+  if (!changedIds.includes(baseEvent.id)) return [];
+  return upserts.filter((event) => event.id !== baseEvent.id && isSynced(event));
+}
+
 export function writeEdit(
   replica: Replica,
   changes: EventChanges,
   options: EditOptions = {},
 ): Promise<void> {
+  const orphanedEvents = listOrphanedUpserts(replica, changes, options);
+  if (orphanedEvents.length > 0) return addUnsavedChanges(replica, orphanedEvents, 'eventDeleted');
   const refusedEvents = changes.upserts.filter(
     ({ calendarId }) =>
       replica.lostCalendars.has(calendarId) && !replica.calendars.findRecord(calendarId),
@@ -97,6 +117,14 @@ async function revertRevisions(replica: Replica, revisions: Revision[]): Promise
   }));
 }
 
+/** A lost calendar passes, because `writeEdit` adds its events to "Not saved". */
+function assertCalendarRemains(replica: Replica, { id, accountUid }: CalendarRecord): void {
+  const calendar = replica.calendars.findRecord(id) ?? replica.lostCalendars.get(id);
+  if (!calendar || (accountUid && accountUid !== replica.getSession()?.account.uid)) {
+    throw new Error(`Cannot undo the edit: calendar ${id} was removed from this device.`);
+  }
+}
+
 export async function writeUndoableEdit(
   replica: Replica,
   changes: EventChanges,
@@ -105,6 +133,9 @@ export async function writeUndoableEdit(
   const write = planWrite(replica, changes, {});
   const eventIds = [...write.upserts.map(({ id }) => id), ...write.removedIds];
   const earlierEvents = eventIds.map(events.findRecord);
+  const calendars = replica.calendars
+    .listRecords()
+    .filter(({ id }) => earlierEvents.some((event) => event?.calendarId === id));
   await events.write(() => write);
   const revisions = eventIds.map((id, index) => ({
     id,
@@ -118,7 +149,12 @@ export async function writeUndoableEdit(
   const releaseHold = (): void =>
     undoHolds.setState((holds) => holds.filter((other) => other !== hold), true);
   return {
-    undo: () => replica.runExclusive(() => revertRevisions(replica, revisions)).then(releaseHold),
+    undo: () =>
+      replica.runExclusive(async () => {
+        calendars.forEach((calendar) => assertCalendarRemains(replica, calendar));
+        await revertRevisions(replica, revisions);
+        releaseHold();
+      }),
     commit: releaseHold,
   };
 }

@@ -1,21 +1,21 @@
 import { isRegistered } from '@/domain/sync/calendar-changes';
-import { toStoredEvent } from '@/domain/sync/merge';
 import {
   buildBatches,
   clampFutureStamps,
   type EventGroup,
   listCalendarIds,
   listReadyGroups,
+  MAX_BATCH_SIZE,
 } from '@/domain/sync/outbox';
 import { isPending, type StoredEvent } from '@/domain/sync/stored-event';
 import { t } from '@/locales/i18n';
-import { checkAcceptance } from '@/services/account-error';
+import { checkAcceptance, hasFailureReason } from '@/services/account-error';
 
 import { listAccountCalendars } from './calendar-writes';
 import type { Connection } from './connection';
 import { addUnsavedChanges } from './event-writes';
 import type { Replica } from './replica';
-import { verifyMembership } from './server-writes';
+import { restoreServerCopies, verifyMembership } from './server-writes';
 
 /** A transaction reads each document in a request of its own, and concurrency hides that latency. */
 const CONCURRENT_BATCH_COUNT = 2;
@@ -53,22 +53,16 @@ async function rejectGroup(connection: Connection, group: EventGroup): Promise<v
   const documents = await Promise.all(
     group.map(({ calendarId, id }) => remote.readEvent(calendarId, id)),
   );
-  const serverEvents = documents.flatMap((document) =>
-    document && !document.deleted ? toStoredEvent(document) : [],
+  const isCreator = documents.every(
+    (document) => !document || document.deleted || document.createdByUid === uid,
   );
-  const isCreator = serverEvents.every(({ createdByUid }) => createdByUid === uid);
   await connection.runExclusive(async () => {
     if (!isUnchanged(replica, group)) return;
     if (group.every(({ deleted }) => deleted)) {
       replica.showNotice(t('sync.notices.deletionRefused', { title: group[0].title }));
     }
     await addUnsavedChanges(replica, group, isCreator ? 'refused' : 'notCreator');
-    await replica.events.write(() => ({
-      upserts: serverEvents,
-      removedIds: group
-        .map(({ id }) => id)
-        .filter((id) => !serverEvents.some((event) => event.id === id)),
-    }));
+    await restoreServerCopies(replica, group, documents);
   });
 }
 
@@ -84,21 +78,41 @@ async function retryGroups(connection: Connection, groups: EventGroup[]): Promis
   }
 }
 
-async function pushBatch(connection: Connection, groups: EventGroup[]): Promise<void> {
-  if (!(await sendEvents(connection, groups.flat()))) await retryGroups(connection, groups);
-}
-
-/** Sends only the first batches, so that a long upload delays neither a pull nor a user's action. */
-export async function pushEventBatches(connection: Connection): Promise<void> {
+/** Returns only the first batches, so that a long upload delays neither a pull nor a user's action. */
+function prepareBatches(connection: Connection, maxBatchSize: number): Promise<EventGroup[][]> {
   const { replica } = connection;
-  const batches = await connection.runExclusive(async () => {
+  return connection.runExclusive(async () => {
     // Stored before it is sent, so that a retry after a lost acknowledgement has the same stamp.
     await replica.events.write(() => ({
       upserts: clampFutureStamps(listPushableGroups(replica).flat(), connection.getServerTime()),
     }));
-    return buildBatches(listPushableGroups(replica)).slice(0, CONCURRENT_BATCH_COUNT);
+    return buildBatches(listPushableGroups(replica), maxBatchSize).slice(0, CONCURRENT_BATCH_COUNT);
   });
-  const pushes = batches.map((groups) => pushBatch(connection, groups));
-  // No push may outlast its cycle, even when another one fails.
-  await Promise.all(pushes).finally(() => Promise.allSettled(pushes));
+}
+
+/**
+ * The returned function sends the next batches. A transaction's duration grows with its size, so
+ * each timeout halves the batch size until the outbox is empty.
+ */
+export function createEventPusher(): (connection: Connection) => Promise<void> {
+  let maxBatchSize = MAX_BATCH_SIZE;
+
+  async function pushBatch(connection: Connection, groups: EventGroup[]): Promise<void> {
+    const events = groups.flat();
+    const isAccepted = await sendEvents(connection, events).catch((error) => {
+      if (hasFailureReason(error, 'timeout')) {
+        maxBatchSize = Math.min(maxBatchSize, Math.ceil(events.length / 2));
+      }
+      throw error;
+    });
+    if (!isAccepted) await retryGroups(connection, groups);
+  }
+
+  return async (connection) => {
+    const batches = await prepareBatches(connection, maxBatchSize);
+    const pushes = batches.map((groups) => pushBatch(connection, groups));
+    // No push may outlast its cycle, even when another one fails.
+    await Promise.all(pushes).finally(() => Promise.allSettled(pushes));
+    if (listPushableGroups(connection.replica).length === 0) maxBatchSize = MAX_BATCH_SIZE;
+  };
 }

@@ -32,6 +32,8 @@ export interface Replica extends ReplicaCollections, ReplicaServices {
   undoHolds: StoreApi<readonly ReadonlySet<string>[]>;
   /** By id, the calendars that the server withdrew since launch. An open editor may still use one. */
   lostCalendars: Map<string, CalendarRecord>;
+  /** By former id, the new id of each calendar that received one since launch. */
+  reassignedCalendarIds: Map<string, string>;
   getSession: () => Session | undefined;
   /** Does nothing when no user is signed in. */
   updateSession: (getChanges: (session: Session) => Partial<Session>) => Promise<void>;
@@ -55,6 +57,7 @@ export function createReplica(
     runExclusive: createSerialQueue(),
     undoHolds: createStore<readonly ReadonlySet<string>[]>(() => []),
     lostCalendars: new Map(),
+    reassignedCalendarIds: new Map(),
     getSession,
     updateSession: (getChanges) =>
       collections.session.write(() => {

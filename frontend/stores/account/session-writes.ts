@@ -88,7 +88,7 @@ export async function startSession(
 ): Promise<void> {
   const signInId = replica.createId();
   if (replica.getSession()?.account.uid === account.uid) {
-    return replica.updateSession(() => ({ account, signInId }));
+    return replica.updateSession(() => ({ account, signInId, isDeletionUnconfirmed: false }));
   }
   await endSession(replica, suspended);
   await resumeAccount(replica, suspended, account.uid);

@@ -5,7 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isRegistered, omitMember, queueRegistration } from '@/domain/sync/calendar-changes';
 import { AccountError } from '@/services/account-error';
 
-import { removeCalendar, rewriteCalendar } from './calendar-writes';
+import { removeCalendar, resolveLocalCalendarId, rewriteCalendar } from './calendar-writes';
 import { registerCalendar } from './push-calendars';
 import type { Replica } from './replica';
 import { captureResult, type Result } from './result';
@@ -61,7 +61,9 @@ export function createSharingStore(
       if (!uid) throw new AccountError('unauthenticated');
       if (!displayName) throw new AccountError('displayNameRequired');
       for (const calendarId of calendarIds) {
-        await rewriteCalendar(replica, calendarId, (calendar) =>
+        // Only a local calendar is uploaded, whereas sharing may mean the synced one with that id.
+        const id = kind === 'synced' ? resolveLocalCalendarId(replica, calendarId) : calendarId;
+        await rewriteCalendar(replica, id, (calendar) =>
           queueRegistration(calendar, kind, { uid, displayName }, replica.getTimestamp()),
         );
       }

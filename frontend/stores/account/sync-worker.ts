@@ -7,7 +7,7 @@ import type { Unsubscribe } from '@/services/system';
 import type { DeviceStore } from '../device-store';
 import { type Connection, openConnection } from './connection';
 import { listPushableCalendars, pushCalendars } from './push-calendars';
-import { listPushableGroups, pushEventBatches } from './push-events';
+import { createEventPusher, listPushableGroups } from './push-events';
 import type { Replica } from './replica';
 import { getFailureReason } from './result';
 import { createSerialQueue, type TaskRunner } from './serial-queue';
@@ -42,6 +42,7 @@ interface WorkerInputs extends Pick<AccountServices, 'subscribeToConnectivity'> 
 export function createSyncWorker(inputs: WorkerInputs): SyncWorker {
   const { replica, device, openContext, subscribeToConnectivity } = inputs;
   const runBetweenCycles = createSerialQueue();
+  const pushEventBatches = createEventPusher();
   const state = createStore<WorkerState>(() => ({
     status: replica.getSession() ? 'syncing' : 'signedOut',
     failureReason: null,
@@ -111,6 +112,12 @@ export function createSyncWorker(inputs: WorkerInputs): SyncWorker {
       await current.pullUpdates();
       await pushEventBatches(current);
       await pushCalendars(current);
+      const pullError = current.findPullError();
+      if (pullError) {
+        // The backoff starts only after the following cycles have emptied the outbox.
+        if (hasPushableChanges()) return;
+        throw pullError;
+      }
       const lastSyncAt = replica.clock.getNow();
       await current.runExclusive(() => replica.updateSession(() => ({ lastSyncAt })));
     } catch (error) {

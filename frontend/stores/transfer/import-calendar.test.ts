@@ -7,8 +7,7 @@ import {
   generateIcsFile,
 } from '@nofri/dev/sample-data/calendar-files';
 import { listStarts, NOW } from '@nofri/dev/testing/ics';
-
-import { moveEvent } from '@/domain/events/event-edits';
+import { moveEvent } from '@nofri/dev/testing/move-event';
 
 import { loadCoreStores } from '../core-stores';
 import { exportCalendar, exportChurchYear } from './export-files';
