@@ -2,11 +2,9 @@ import type { EventContent, EventRecord } from '@nofri/contracts/event';
 import { LIMITS } from '@nofri/contracts/limits';
 
 import type { IsoDate } from '../dates/iso-date';
-import { getDatePart } from '../dates/wall-time';
 import { getOccurrenceUid } from '../ics/match-events';
 import type { EditScope } from './edit-scopes';
 import type { EditContext, EventChanges } from './event-changes';
-import { getOccurrenceContent } from './occurrence-content';
 import { hasOccurrenceAfter, hasOccurrenceBefore } from './series-dates';
 import { copyFollowingOccurrences, editAllOccurrences, type SeriesContent } from './series-edits';
 
@@ -21,11 +19,6 @@ function buildRecord(series: SeriesContent, { now, newId }: EditContext): EventR
     updatedAt: now,
     deleted: false,
   };
-}
-
-function getSeriesContent(event: EventRecord): SeriesContent {
-  const { rrule, exdates, cutoffDate } = event;
-  return { ...getOccurrenceContent(event, getDatePart(event.start)), rrule, exdates, cutoffDate };
 }
 
 /**
@@ -59,20 +52,6 @@ export function duplicateEvent(
 ): EventChanges {
   const series = copyFollowingOccurrences(event, occurrenceDate, edited);
   return { upserts: [buildRecord(series, context)], removedIds: [] };
-}
-
-/** Assignees are cleared, because they are members of the previous calendar. */
-export function moveEvent(
-  event: EventRecord,
-  calendarId: string,
-  context: EditContext,
-): EventChanges {
-  if (calendarId === event.calendarId) return { upserts: [], removedIds: [] };
-  return replaceContent(
-    event,
-    { ...getSeriesContent(event), calendarId, assigneeUids: [] },
-    context,
-  );
 }
 
 /** Removes the record when no occurrence remains. */
