@@ -18,7 +18,7 @@ function isLater(left: { updatedAt: string }, right: { updatedAt: string }): boo
   return Date.parse(left.updatedAt) > Date.parse(right.updatedAt);
 }
 
-function selectMissingOrLater<Item extends { id: string; updatedAt: string }>(
+export function selectMissingOrLater<Item extends { id: string; updatedAt: string }>(
   backupItems: readonly Item[],
   storedItems: readonly Item[],
 ): Item[] {

@@ -1,3 +1,4 @@
+import { isBetween } from '../is-between';
 import { memoize } from '../memoize';
 import { getYearAnchors } from './anchors';
 import { getCopticJulianDay } from './coptic-date';
@@ -52,9 +53,9 @@ export function listFeastDays(feast: Feast, copticYear: number): number[] {
   const julianDay = getCopticJulianDay(copticYear, feast.month, feast.day);
   const paschaOffset = julianDay - pascha;
   if (feast.id === 'nativity' && nativity < julianDay) return [nativity, julianDay];
-  if (feast.id === 'annunciation' && paschaOffset >= -9 && paschaOffset <= 1) return [];
+  if (feast.id === 'annunciation' && isBetween(paschaOffset, -9, 1)) return [];
   // The 29th is not kept in Holy Week, and on Pascha the annual feast replaces it.
-  if (feast.group === 'monthly' && feast.day === 29 && paschaOffset >= -7 && paschaOffset <= 0) {
+  if (feast.group === 'monthly' && feast.day === 29 && isBetween(paschaOffset, -7, 0)) {
     return [];
   }
   return [julianDay];

@@ -1,4 +1,5 @@
 import { toJulianDay } from '../dates/iso-date';
+import { isBetween } from '../is-between';
 import { getParamounStart, getYearAnchors } from './anchors';
 import type { ChurchDay } from './church-day';
 import { getCopticJulianDay } from './coptic-date';
@@ -25,21 +26,24 @@ export function getTune({
 }: ChurchDay): Tune {
   const { pascha, nativity, theophany } = getYearAnchors(copticYear);
   const julianDay = toJulianDay(gregorian);
-  const isBetween = (start: number, end: number): boolean => start <= julianDay && julianDay <= end;
 
   if (feastIds.some((id) => HOSANNA_FEAST_IDS.includes(id))) return 'hosanna';
-  if (isBetween(pascha - 6, pascha - 1)) return 'mournful';
+  if (isBetween(julianDay, pascha - 6, pascha - 1)) return 'mournful';
   if (
-    isBetween(pascha, pascha + 49) ||
+    isBetween(julianDay, pascha, pascha + 49) ||
     (copticMonth === 1 && copticDay <= 16) ||
-    isBetween(nativity, getCopticJulianDay(copticYear, 5, 6)) ||
-    isBetween(theophany, theophany + 2) ||
+    isBetween(julianDay, nativity, getCopticJulianDay(copticYear, 5, 6)) ||
+    isBetween(julianDay, theophany, theophany + 2) ||
     feastIds.some((id) => FESTAL_FEAST_IDS.includes(id)) ||
     (copticDay === 29 && (copticMonth <= 3 || copticMonth >= 8))
   ) {
     return 'festal';
   }
-  if (isBetween(pascha - 69, pascha - 67) || isBetween(pascha - 55, pascha - 9)) return 'lenten';
+  if (
+    isBetween(julianDay, pascha - 69, pascha - 67) ||
+    isBetween(julianDay, pascha - 55, pascha - 9)
+  )
+    return 'lenten';
   if (copticMonth === 4 && julianDay < getParamounStart(nativity)) return 'koiahk';
   return 'annual';
 }

@@ -1,3 +1,4 @@
+import { isBetween } from '../is-between';
 import { memoize } from '../memoize';
 import { getParamounStart, getYearAnchors } from './anchors';
 import { getCopticJulianDay } from './coptic-date';
@@ -53,5 +54,5 @@ export const listSeasons = memoize((copticYear: number): Season[] => {
 });
 
 export function findSeason(copticYear: number, julianDay: number): Season | undefined {
-  return listSeasons(copticYear).find(({ start, end }) => start <= julianDay && julianDay <= end);
+  return listSeasons(copticYear).find(({ start, end }) => isBetween(julianDay, start, end));
 }

@@ -67,6 +67,11 @@ function getOffsetMilliseconds(timeZone: string, instant: Instant): number {
   return (hasTransition ? readOffsetMinutes(cache, instant) : dayOffset) * MILLISECONDS_PER_MINUTE;
 }
 
+/** Positive east of UTC. */
+export function getOffsetMinutes(timeZone: string, instant: Instant): number {
+  return getOffsetMilliseconds(timeZone, instant) / MILLISECONDS_PER_MINUTE;
+}
+
 export function isKnownTimeZone(timeZone: string): boolean {
   return getZoneCache(timeZone).runtimeName !== undefined;
 }

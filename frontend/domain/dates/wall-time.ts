@@ -21,6 +21,15 @@ export function getTimePart(wallTime: WallTime): TimeOfDay {
   return wallTime.slice(11, 16);
 }
 
+export function toMinuteOfDay(time: TimeOfDay): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+/** `minuteOfDay` is 0 to 1439. */
+export function fromMinuteOfDay(minuteOfDay: number): TimeOfDay {
+  return getTimePart(fromUtcMilliseconds(minuteOfDay * MILLISECONDS_PER_MINUTE));
+}
+
 /** Reads `wallTime` as if it were in UTC, which makes wall-clock arithmetic linear. */
 export function toUtcMilliseconds(wallTime: WallTime): number {
   return Date.parse(`${wallTime}Z`);

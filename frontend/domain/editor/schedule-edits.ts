@@ -2,14 +2,14 @@ import { addDays, type IsoDate } from '../dates/iso-date';
 import {
   addMinutes,
   buildWallTime,
-  countMinutesBetween,
+  fromMinuteOfDay,
   getDatePart,
   getTimePart,
   type TimeOfDay,
   type WallTime,
 } from '../dates/wall-time';
 import { getLastCoveredDate } from '../events/occurrences';
-import { moveSchedule, type Schedule } from '../events/schedule';
+import { moveSchedule, moveTimedSchedule, type Schedule } from '../events/schedule';
 
 const DEFAULT_START_TIME = '09:00';
 const DEFAULT_DURATION_MINUTES = 60;
@@ -18,7 +18,7 @@ const LAST_HOUR = 23;
 function getDefaultStartTime(date: IsoDate, now: WallTime): TimeOfDay {
   if (date !== getDatePart(now)) return DEFAULT_START_TIME;
   const nextHour = Math.min(parseInt(getTimePart(now), 10) + 1, LAST_HOUR);
-  return `${String(nextHour).padStart(2, '0')}:00`;
+  return fromMinuteOfDay(nextHour * 60);
 }
 
 /** One hour from `time`, which defaults to the next full hour today and to 09:00 on other dates. */
@@ -33,9 +33,7 @@ export function createDefaultSchedule(
 /** Keeps the duration. An `end` before `start` stays as it is, so that `start` can correct it. */
 export function moveStart(schedule: Schedule, start: WallTime | IsoDate): Schedule {
   if (schedule.end < schedule.start) return { ...schedule, start };
-  if (schedule.allDay) return moveSchedule(schedule, start);
-  const end = addMinutes(start, countMinutesBetween(schedule.start, schedule.end));
-  return { ...schedule, start, end };
+  return schedule.allDay ? moveSchedule(schedule, start) : moveTimedSchedule(schedule, start);
 }
 
 export function toAllDaySchedule(timed: Schedule): Schedule {

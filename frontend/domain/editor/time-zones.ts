@@ -1,5 +1,5 @@
-import { toInstant, toWallTime } from '../dates/time-zone';
-import { countMinutesBetween, fromUtcMilliseconds, type WallTime } from '../dates/wall-time';
+import { getOffsetMinutes, toInstant } from '../dates/time-zone';
+import type { WallTime } from '../dates/wall-time';
 import { listSearchTerms } from '../search/normalize';
 import TIME_ZONE_TABLE from './time-zone-table.json';
 
@@ -53,8 +53,7 @@ export function filterTimeZones(entries: TimeZoneEntry[], query: string): TimeZo
 
 /** Returns "GMT+5:30": the offset of `timeZone` at `wallTime`. */
 export function formatZoneOffset(timeZone: string, wallTime: WallTime): string {
-  const instant = toInstant(wallTime, timeZone);
-  const offset = countMinutesBetween(fromUtcMilliseconds(instant), toWallTime(instant, timeZone));
+  const offset = getOffsetMinutes(timeZone, toInstant(wallTime, timeZone));
   if (offset === 0) return 'GMT';
   const hours = Math.floor(Math.abs(offset) / 60);
   const minutes = Math.abs(offset) % 60;

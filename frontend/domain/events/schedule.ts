@@ -1,7 +1,7 @@
 import type { EventContent } from '@nofri/contracts/event';
 
 import { addDays, countDaysBetween, type IsoDate } from '../dates/iso-date';
-import { getDatePart } from '../dates/wall-time';
+import { addMinutes, countMinutesBetween, getDatePart, type WallTime } from '../dates/wall-time';
 
 export type Schedule = Pick<EventContent, 'allDay' | 'start' | 'end' | 'tz'>;
 
@@ -20,6 +20,12 @@ export function moveSchedule(schedule: Schedule, startDate: IsoDate): Schedule {
   const spanDays = countSpanDays(schedule);
   const endDate = spanDays === 0 ? startDate : addDays(startDate, spanDays);
   return { allDay, start: startDate + start.slice(10), end: endDate + end.slice(10), tz };
+}
+
+/** Moves the timed `schedule` to `start`, keeping its wall-clock duration. */
+export function moveTimedSchedule(schedule: Schedule, start: WallTime): Schedule {
+  const end = addMinutes(start, countMinutesBetween(schedule.start, schedule.end));
+  return { ...schedule, start, end };
 }
 
 /** An all-day event's reminders count back from this time on its first day. */

@@ -8,7 +8,7 @@ import {
   LAST_SUPPORTED_DATE,
 } from '../dates/iso-date';
 import { getDatePart } from '../dates/wall-time';
-import { memoizeByIdentity } from './memoize-by-identity';
+import { memoizeByIdentity } from '../memoize';
 import { createRuleExpander, type RuleExpander } from './rule-expander';
 import { parseRuleParts, parseUntilDate, type RuleParts } from './rule-parts';
 

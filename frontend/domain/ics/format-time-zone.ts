@@ -1,5 +1,6 @@
 import { addDays, getDateParts, getWeekday } from '../dates/iso-date';
-import { getDatePart, getTimePart } from '../dates/wall-time';
+import { getOffsetMinutes } from '../dates/time-zone';
+import { fromMinuteOfDay, getDatePart, getTimePart } from '../dates/wall-time';
 import { getWeekdayOrdinal } from '../events/repeat-options';
 import { formatRuleParts } from '../events/rule-parts';
 import { WEEKDAY_CODES } from '../events/rule-pattern';
@@ -11,7 +12,7 @@ import {
   type JcalComponent,
   type JcalProperty,
 } from './jcal';
-import { getOffsetMinutes, listTransitions, type ZoneTransition } from './zone-offsets';
+import { listTransitions, type ZoneTransition } from './zone-offsets';
 
 /** Transitions of consecutive years that one yearly rule describes. */
 interface Observance {
@@ -22,10 +23,7 @@ interface Observance {
 }
 
 function formatOffset(minutes: number): string {
-  const digits = [Math.floor(Math.abs(minutes) / 60), Math.abs(minutes) % 60];
-  return (
-    (minutes < 0 ? '-' : '+') + digits.map((value) => String(value).padStart(2, '0')).join(':')
-  );
+  return (minutes < 0 ? '-' : '+') + fromMinuteOfDay(Math.abs(minutes));
 }
 
 function getOnsetMonth({ onset }: ZoneTransition): number {

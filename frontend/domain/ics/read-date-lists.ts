@@ -1,11 +1,5 @@
-import {
-  addMinutes,
-  buildWallTime,
-  countMinutesBetween,
-  getDatePart,
-  getTimePart,
-} from '../dates/wall-time';
-import { moveSchedule, type Schedule } from '../events/schedule';
+import { buildWallTime, getDatePart, getTimePart } from '../dates/wall-time';
+import { moveSchedule, moveTimedSchedule, type Schedule } from '../events/schedule';
 import { parseDateValue, repairZoneParameter, toAllDayDate, toZoneWallTime } from './date-values';
 import { checkEventCount } from './problems';
 import {
@@ -65,13 +59,7 @@ function parseAddedSchedule(
   if (!tz || startValue.isDate) return moveSchedule(series, toAllDayDate(startValue, context));
 
   const start = toZoneWallTime(startValue, tz);
-  if (!endText) {
-    return {
-      ...series,
-      start,
-      end: addMinutes(start, countMinutesBetween(series.start, series.end)),
-    };
-  }
+  if (!endText) return moveTimedSchedule(series, start);
   const end = endText.includes('P')
     ? addDuration(start, tz, endText)
     : toZoneWallTime(parseDateValue({ parameters, value: endText }, component, context), tz);

@@ -1,8 +1,12 @@
 import { LIMITS } from '@nofri/contracts/limits';
 import ICAL from 'ical.js';
 
-import { FIRST_SUPPORTED_DATE } from '../dates/iso-date';
-import { buildWallTime, countMinutesBetween, MINUTES_PER_DAY } from '../dates/wall-time';
+import {
+  buildWallTime,
+  countMinutesBetween,
+  MINUTES_PER_DAY,
+  toMinuteOfDay,
+} from '../dates/wall-time';
 import { ALL_DAY_REMINDER_TIME, countSpanDays, type Schedule } from '../events/schedule';
 import { memoize } from '../memoize';
 import { parseDateValue, toZoneWallTime } from './date-values';
@@ -10,10 +14,7 @@ import { findProperty, type IcsComponent, type IcsProperty, readOptionalValue } 
 import type { ReadContext } from './read-context';
 
 /** The minutes from 00:00, where iCalendar anchors an all-day alarm, to `ALL_DAY_REMINDER_TIME`. */
-export const ALL_DAY_REMINDER_OFFSET = countMinutesBetween(
-  buildWallTime(FIRST_SUPPORTED_DATE, '00:00'),
-  buildWallTime(FIRST_SUPPORTED_DATE, ALL_DAY_REMINDER_TIME),
-);
+export const ALL_DAY_REMINDER_OFFSET = toMinuteOfDay(ALL_DAY_REMINDER_TIME);
 
 /** The alarms of a file share few distinct durations. */
 const parseDurationMinutes = memoize((duration: string): number =>

@@ -2,13 +2,7 @@ import { LIMITS } from '@nofri/contracts/limits';
 import ICAL from 'ical.js';
 
 import { getDateParts } from '../dates/iso-date';
-import {
-  addMinutes,
-  buildWallTime,
-  countMinutesBetween,
-  getDatePart,
-  getTimePart,
-} from '../dates/wall-time';
+import { addMinutes, buildWallTime, getDatePart, getTimePart } from '../dates/wall-time';
 import { SUPPORTED_RSCALE } from '../events/rule-expander';
 import {
   formatRuleParts,
@@ -16,7 +10,7 @@ import {
   parseUntilDate,
   type RuleParts,
 } from '../events/rule-parts';
-import type { Schedule } from '../events/schedule';
+import { moveTimedSchedule, type Schedule } from '../events/schedule';
 import { parseDateValue, toAllDayDate } from './date-values';
 import { IcsEventError } from './problems';
 import { type IcsComponent, listProperties, ORIGINAL_RULE_PROPERTY, readValue } from './properties';
@@ -52,11 +46,7 @@ function applyTimeParts(schedule: Schedule, { BYHOUR, BYMINUTE }: RuleParts): Sc
   const [hour, minute] = getTimePart(schedule.start).split(':');
   const midnight = buildWallTime(getDatePart(schedule.start), '00:00');
   const start = addMinutes(midnight, Number(BYHOUR ?? hour) * 60 + Number(BYMINUTE ?? minute));
-  return {
-    ...schedule,
-    start,
-    end: addMinutes(start, countMinutesBetween(schedule.start, schedule.end)),
-  };
+  return moveTimedSchedule(schedule, start);
 }
 
 /** ical.js reads such a rule in the month of DTSTART, and the app's expansion in every month. */

@@ -1,10 +1,9 @@
 import { addDays, buildIsoDate, getWeekStart, type IsoDate } from '../dates/iso-date';
-import { isKnownTimeZone } from '../dates/time-zone';
+import { getOffsetMinutes, isKnownTimeZone } from '../dates/time-zone';
 import { createRuleExpander } from '../events/rule-expander';
 import { parseRuleParts } from '../events/rule-parts';
 import { toIsoDate } from './date-values';
 import { type IcsComponent, listProperties, readValue } from './properties';
-import { getOffsetMinutes } from './zone-offsets';
 
 /** Gives the offset on a date, in minutes east of UTC. */
 type OffsetLookup = (date: IsoDate) => number | undefined;

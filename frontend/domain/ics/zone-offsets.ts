@@ -1,11 +1,6 @@
 import { MILLISECONDS_PER_DAY } from '../dates/iso-date';
-import { type Instant, toWallTime } from '../dates/time-zone';
-import {
-  fromUtcMilliseconds,
-  MILLISECONDS_PER_MINUTE,
-  toUtcMilliseconds,
-  type WallTime,
-} from '../dates/wall-time';
+import { getOffsetMinutes, type Instant } from '../dates/time-zone';
+import { fromUtcMilliseconds, MILLISECONDS_PER_MINUTE, type WallTime } from '../dates/wall-time';
 
 /** Offsets are in minutes east of UTC. */
 export interface ZoneTransition {
@@ -17,11 +12,6 @@ export interface ZoneTransition {
 
 /** Shorter than the shortest period between two transitions, Morocco's Ramadan time. */
 const SCAN_INTERVAL = 28 * MILLISECONDS_PER_DAY;
-
-/** `instant` is a whole minute. */
-export function getOffsetMinutes(zone: string, instant: Instant): number {
-  return (toUtcMilliseconds(toWallTime(instant, zone)) - instant) / MILLISECONDS_PER_MINUTE;
-}
 
 /** Bisects to the minute: `tzScan` of @date-fns/tz stops at the hour, which misses Adelaide. */
 function findTransition(zone: string, start: Instant, end: Instant): ZoneTransition | null {

@@ -1,5 +1,5 @@
 import type { IsoDate } from '../dates/iso-date';
-import { memoizeByIdentity } from '../events/memoize-by-identity';
+import { memoizeByIdentity } from '../memoize';
 import {
   buildPrefixMask,
   buildWeekdayMask,

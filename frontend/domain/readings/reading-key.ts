@@ -1,6 +1,7 @@
 import { getParamounStart, getYearAnchors } from '../church/anchors';
 import { type CopticDate, toCopticDate } from '../church/coptic-date';
 import { getWeekday, type IsoDate, toJulianDay } from '../dates/iso-date';
+import { isBetween } from '../is-between';
 
 /** The feasts that replace the readings of any day of the week, by Coptic month and day. */
 const FIXED_FEASTS: Partial<Record<string, string>> = {
@@ -20,10 +21,6 @@ const FIXED_FEASTS: Partial<Record<string, string>> = {
 
 /** Thomas Sunday, the Ascension and Pentecost, in days after Pascha. */
 const HOLY_FIFTY_FEAST_OFFSETS = [7, 39, 49];
-
-function isBetween(value: number, start: number, end: number): boolean {
-  return start <= value && value <= end;
-}
 
 function padNumber(value: number): string {
   return String(value).padStart(2, '0');

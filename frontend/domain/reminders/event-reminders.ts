@@ -9,7 +9,6 @@ import {
   getTimePart,
   MILLISECONDS_PER_MINUTE,
 } from '../dates/wall-time';
-import { memoizeByIdentity } from '../events/memoize-by-identity';
 import {
   compareOccurrences,
   expandOccurrences,
@@ -18,7 +17,7 @@ import {
 } from '../events/occurrences';
 import { ALL_DAY_REMINDER_TIME } from '../events/schedule';
 import { findNextOccurrenceDate } from '../events/series-dates';
-import { memoize } from '../memoize';
+import { memoize, memoizeByIdentity } from '../memoize';
 import type { PlanningTime } from './planned-notification';
 
 export interface EventReminder {

@@ -1,9 +1,9 @@
 import type { IsoDate } from '../dates/iso-date';
 import {
-  buildWallTime,
-  countMinutesBetween,
-  getDatePart,
+  fromMinuteOfDay,
+  getTimePart,
   type TimeOfDay,
+  toMinuteOfDay,
   type WallTime,
 } from '../dates/wall-time';
 import type { TimedBlock } from '../events/week-layout';
@@ -12,13 +12,12 @@ const DEFAULT_START_HOUR = 8;
 /** The hours that the time axis shows at once on a small phone. */
 const VISIBLE_HOUR_COUNT = 7;
 
-export const HOURS: TimeOfDay[] = Array.from(
-  { length: 24 },
-  (_, hour) => `${String(hour).padStart(2, '0')}:00`,
+export const HOURS: TimeOfDay[] = Array.from({ length: 24 }, (_, hour) =>
+  fromMinuteOfDay(hour * 60),
 );
 
 export function getMinuteOfDay(wallTime: WallTime): number {
-  return countMinutesBetween(buildWallTime(getDatePart(wallTime), '00:00'), wallTime);
+  return toMinuteOfDay(getTimePart(wallTime));
 }
 
 /** The hour at the top of the axis when a week opens: its earliest event's, unless that hides the current time. */

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { selectMissingOrLater } from '@/domain/backup/restore-plan';
 import { addDays, type IsoDate } from '@/domain/dates/iso-date';
 import {
   applyPracticeContent,
@@ -96,11 +97,6 @@ export async function loadPracticesStore(
     }));
   }
 
-  function isNewerThanStored({ id, updatedAt }: Practice): boolean {
-    const storedPractice = practices.findRecord(id);
-    return !storedPractice || Date.parse(updatedAt) > Date.parse(storedPractice.updatedAt);
-  }
-
   const store = createStore<PracticesState>(() => ({
     practices: listPractices(),
     logs: indexLogs(),
@@ -133,7 +129,9 @@ export async function loadPracticesStore(
     exportData: () => ({ practices: listPractices(), logs: logs.listRecords() }),
     async mergeData(data) {
       await logs.write(() => ({ upserts: data.logs.map((log) => mergeLogs(getLog(log.id), log)) }));
-      await practices.write(() => ({ upserts: data.practices.filter(isNewerThanStored) }));
+      await practices.write(() => ({
+        upserts: selectMissingOrLater(data.practices, practices.listRecords()),
+      }));
     },
   }));
   practices.subscribe(() => store.setState({ practices: listPractices() }));
