@@ -6,8 +6,9 @@ import { initializeAuth } from 'firebase/auth';
 import type { AccountServices } from '@/services/account';
 import { AccountError } from '@/services/account-error';
 import type { RemoteAccount } from '@/services/backend';
-import { type AccountStores, loadAccountStores, startSync } from '@/stores/account/account-stores';
+import { type AccountStores, loadAccountStores } from '@/stores/account/account-stores';
 import type { Result } from '@/stores/account/result';
+import { startSync } from '@/stores/account/start-sync';
 import { type CoreStores, loadCoreStores } from '@/stores/core-stores';
 
 import { createEmulatorBackend, EMULATOR_OPTIONS } from '../emulator-backend';

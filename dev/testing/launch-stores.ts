@@ -1,4 +1,5 @@
-import { loadAccountStores, startSync } from '@/stores/account/account-stores';
+import { loadAccountStores } from '@/stores/account/account-stores';
+import { startSync } from '@/stores/account/start-sync';
 import { loadCoreStores } from '@/stores/core-stores';
 
 import { createFakeAccountServices } from '../fakes/account';

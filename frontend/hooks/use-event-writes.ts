@@ -8,6 +8,7 @@ import type { EditScope } from '@/domain/events/edit-scopes';
 import type { EditContext } from '@/domain/events/event-changes';
 import { deleteEvent } from '@/domain/events/event-edits';
 import { t } from '@/locales/i18n';
+import { getTimestamp } from '@/stores/timestamp';
 
 import { useOverlay } from './use-overlay';
 
@@ -35,7 +36,7 @@ export function useEventWrites(): EventWrites {
   useEffect(() => () => removeOrphanedRecord(), []);
 
   function getEditContext(): EditContext {
-    return { now: new Date(clock.getNow()).toISOString(), newId };
+    return { now: getTimestamp(clock), newId };
   }
 
   function undoDeletion(undo: () => Promise<void>, commit: () => void): void {

@@ -1,19 +1,15 @@
 import type { Services } from '@/services/services';
 import type { Unsubscribe } from '@/services/system';
 
-import { type AccountStores, loadAccountStores, startSync } from './account/account-stores';
+import { type AccountStores, loadAccountStores } from './account/account-stores';
+import { startSync } from './account/start-sync';
 import { type CoreStores, loadCoreStores } from './core-stores';
 import { startDeviceUpdates } from './device-store';
-import {
-  loadPlannerStores,
-  type PlannerStores,
-  startReminderScheduler,
-} from './planner/planner-stores';
-import {
-  loadTransferStores,
-  startSnapshotWriter,
-  type TransferStores,
-} from './transfer/transfer-stores';
+import { loadPlannerStores, type PlannerStores } from './planner/planner-stores';
+import { startReminderScheduler } from './planner/reminder-scheduler';
+import { combineSubscriptions } from './subscriptions';
+import { startSnapshotWriter } from './transfer/snapshot-writer';
+import { loadTransferStores, type TransferStores } from './transfer/transfer-stores';
 import { startWidgetPublisher } from './widget-publisher';
 
 export type Stores = CoreStores & PlannerStores & AccountStores & TransferStores;
@@ -34,14 +30,13 @@ export async function loadAppRuntime(services: Services): Promise<AppRuntime> {
 
   // Only the reminder scheduler receives `planner`: practices never reach sync, snapshots or widgets.
   function startWorkers(): Unsubscribe {
-    const stopFunctions = [
+    return combineSubscriptions([
       startDeviceUpdates(services, core.device),
       startReminderScheduler(services, { ...core, ...planner }),
       startSync(services, { ...core, ...account }),
       startSnapshotWriter(services, { ...core, ...transfer }),
       startWidgetPublisher(services, core),
-    ];
-    return () => stopFunctions.forEach((stopWorker) => stopWorker());
+    ]);
   }
 
   return { services, stores: { ...core, ...planner, ...account, ...transfer }, startWorkers };

@@ -14,6 +14,7 @@ import {
 } from './account/calendar-writes';
 import type { Replica } from './account/replica';
 import type { CollectionFormat } from './storage/shard';
+import { getTimestamp } from './timestamp';
 
 type CalendarChanges = Partial<CalendarContent & { hidden: boolean }>;
 
@@ -65,7 +66,7 @@ export async function loadCalendarsStore(replica: Replica): Promise<CalendarsSto
     updateCalendar: (calendarId, changes) =>
       runExclusive(() =>
         rewriteCalendar(replica, calendarId, (calendar) =>
-          editCalendar(calendar, changes, replica.getTimestamp()),
+          editCalendar(calendar, changes, getTimestamp(replica.clock)),
         ),
       ),
     restoreCalendars: (calendars) =>

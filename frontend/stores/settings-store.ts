@@ -5,6 +5,7 @@ import type { CoreServices } from '@/services/services';
 
 import type { DatabaseStore } from './storage/database-store';
 import type { CollectionFormat } from './storage/shard';
+import { getTimestamp } from './timestamp';
 
 interface SettingsRecord {
   id: string;
@@ -40,7 +41,7 @@ export async function loadSettingsStore(
     settings: readSettings(),
     updateSettings: (changes) =>
       collection.write(() => {
-        const updatedAt = new Date(clock.getNow()).toISOString();
+        const updatedAt = getTimestamp(clock);
         const settings = { ...readSettings(), updatedAt, ...changes };
         return { upserts: [{ id: SETTINGS_RECORD_ID, settings }] };
       }),

@@ -4,18 +4,18 @@ import type { Services } from '@/services/services';
 import type { Unsubscribe } from '@/services/system';
 
 import type { CoreStores } from './core-stores';
+import { createDebouncer } from './debouncer';
+import { combineSubscriptions, watchStore } from './subscriptions';
 
 /** Longer than a screen transition, and merges the changes of one sync or import. */
-const PUBLISH_DELAY_MS = 1000;
-
-const DEVICE_INPUTS = ['today', 'timeZone', 'uses24HourClock', 'isForeground'] as const;
+const DEBOUNCE_MS = 1000;
 
 /** Publishes the widget data at launch and whenever one of its inputs changes. */
 export function startWidgetPublisher(
   { clock, widgets }: Pick<Services, 'clock' | 'widgets'>,
   { events, calendars, device, overlay }: CoreStores,
 ): Unsubscribe {
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  const debouncer = createDebouncer(publishData, DEBOUNCE_MS);
 
   async function publishData(): Promise<void> {
     const { timeZone, uses24HourClock } = device.getState();
@@ -37,22 +37,20 @@ export function startWidgetPublisher(
   }
 
   function schedulePublish(): void {
-    clearTimeout(timer);
     // Timers are suspended in the background, which is also when the widgets become visible.
-    if (device.getState().isForeground) timer = setTimeout(publishData, PUBLISH_DELAY_MS);
-    else void publishData();
+    if (device.getState().isForeground) debouncer.scheduleRun();
+    else debouncer.runNow();
   }
 
   const subscriptions = [
     events.subscribe(schedulePublish),
     calendars.subscribe(schedulePublish),
-    device.subscribe((state, previousState) => {
-      if (DEVICE_INPUTS.some((key) => state[key] !== previousState[key])) schedulePublish();
-    }),
+    watchStore(
+      device,
+      (state) => [state.today, state.timeZone, state.uses24HourClock, state.isForeground],
+      schedulePublish,
+    ),
   ];
   schedulePublish();
-  return () => {
-    clearTimeout(timer);
-    subscriptions.forEach((unsubscribe) => unsubscribe());
-  };
+  return combineSubscriptions([debouncer.cancelRun, ...subscriptions]);
 }

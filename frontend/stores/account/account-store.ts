@@ -6,12 +6,12 @@ import type { AccountServices, ProviderName } from '@/services/account';
 import { AccountError, hasFailureReason } from '@/services/account-error';
 import type { Credential } from '@/services/backend';
 
+import { createSerialQueue } from '../serial-queue';
 import { PullError } from './connection';
 import { copyAccountToDevice } from './local-copy';
 import type { PushStore } from './push-store';
 import type { Replica } from './replica';
 import { captureResult, type Result } from './result';
-import { createSerialQueue } from './serial-queue';
 import { endSession, eraseAccount, startSession, type SuspendedRecords } from './session-writes';
 import { type ContextOpener, requireBackend, type SyncContext } from './sync-context';
 import type { SyncWorker } from './sync-worker';

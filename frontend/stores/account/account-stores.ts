@@ -1,5 +1,4 @@
 import type { Services } from '@/services/services';
-import type { Unsubscribe } from '@/services/system';
 
 import type { CoreStores } from '../core-stores';
 import { type AccountStore, createAccountStore } from './account-store';
@@ -19,8 +18,7 @@ export interface AccountStores {
   push: PushStore;
 }
 
-type SyncServices = Pick<Services, 'account'>;
-type SyncStores = AccountStores & Pick<CoreStores, 'session' | 'device'>;
+export type SyncServices = Pick<Services, 'account'>;
 
 export async function loadAccountStores(
   { account: services }: SyncServices,
@@ -54,33 +52,4 @@ export async function loadAccountStores(
     unsaved: createUnsavedStore(replica),
     push,
   };
-}
-
-function startPushUpdates({ account }: SyncServices, stores: SyncStores): Unsubscribe[] {
-  const { session, device, push, sync } = stores;
-  const { refreshRegistration } = push.getState();
-  return [
-    session.subscribe((state, previous) => {
-      if (state.account && state.account.uid !== previous.account?.uid) void refreshRegistration();
-    }),
-    device.subscribe(({ isForeground }, previous) => {
-      if (isForeground && !previous.isForeground) void refreshRegistration();
-    }),
-    account.subscribeToConnectivity((isOnline) => {
-      if (isOnline) void refreshRegistration();
-    }),
-    account.push.onReceive(({ data, wasTapped }) => {
-      if (wasTapped) push.setState({ tappedMessage: data });
-      // The message shows that the network works again. In other states the listeners get its event.
-      else if (sync.getState().status === 'failed') void sync.getState().syncNow();
-    }),
-  ];
-}
-
-export function startSync(services: SyncServices, stores: SyncStores): Unsubscribe {
-  const stopFunctions = [
-    stores.sync.getState().startWorker(),
-    ...startPushUpdates(services, stores),
-  ];
-  return () => stopFunctions.forEach((stopFunction) => stopFunction());
 }

@@ -6,6 +6,7 @@ import { isAccessible, updatePendingChange } from '@/domain/sync/calendar-change
 import { copyEvent, type StoredEvent } from '@/domain/sync/stored-event';
 import { t } from '@/locales/i18n';
 
+import { getTimestamp } from '../timestamp';
 import type { Replica } from './replica';
 
 export function listAccessibleCalendars(replica: Replica): CalendarRecord[] {
@@ -32,7 +33,7 @@ export async function addLocalCalendar(
     color: CALENDAR_COLORS.blue,
   },
 ): Promise<CalendarRecord> {
-  const createdAt = replica.getTimestamp();
+  const createdAt = getTimestamp(replica.clock);
   const calendar: CalendarRecord = {
     id: replica.createId(),
     name,

@@ -6,11 +6,11 @@ import type { AccountServices } from '@/services/account';
 import { AccountError, limitDuration } from '@/services/account-error';
 
 import type { EventsStore } from '../events-store';
+import { createSerialQueue } from '../serial-queue';
 import type { Collection } from '../storage/collection';
 import type { CollectionFormat } from '../storage/shard';
 import type { Replica } from './replica';
 import { captureResult, type Result } from './result';
-import { createSerialQueue } from './serial-queue';
 import { storeCalendarList, storeServerEvents } from './server-writes';
 import { type ContextOpener, requireBackend } from './sync-context';
 

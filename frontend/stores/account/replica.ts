@@ -6,8 +6,8 @@ import type { StoredEvent } from '@/domain/sync/stored-event';
 import type { UnsavedChange } from '@/domain/sync/unsaved-change';
 import type { CoreServices } from '@/services/services';
 
+import { createSerialQueue, type TaskRunner } from '../serial-queue';
 import type { Collection } from '../storage/collection';
-import { createSerialQueue, type TaskRunner } from './serial-queue';
 
 interface ReplicaCollections {
   session: Collection<Session>;
@@ -37,8 +37,6 @@ export interface Replica extends ReplicaCollections, ReplicaServices {
   getSession: () => Session | undefined;
   /** Does nothing when no user is signed in. */
   updateSession: (getChanges: (session: Session) => Partial<Session>) => Promise<void>;
-  /** The device time as an ISO instant. */
-  getTimestamp: () => string;
   /** Tells the user of a refusal or a withdrawn calendar. */
   showNotice: (message: string) => void;
 }
@@ -64,6 +62,5 @@ export function createReplica(
         const session = getSession();
         return { upserts: session && [{ ...session, ...getChanges(session) }] };
       }),
-    getTimestamp: () => new Date(clock.getNow()).toISOString(),
   };
 }

@@ -5,6 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isRegistered, omitMember, queueRegistration } from '@/domain/sync/calendar-changes';
 import { AccountError } from '@/services/account-error';
 
+import { getTimestamp } from '../timestamp';
 import { removeCalendar, resolveLocalCalendarId, rewriteCalendar } from './calendar-writes';
 import { registerCalendar } from './push-calendars';
 import type { Replica } from './replica';
@@ -64,7 +65,7 @@ export function createSharingStore(
         // Only a local calendar is uploaded, whereas sharing may mean the synced one with that id.
         const id = kind === 'synced' ? resolveLocalCalendarId(replica, calendarId) : calendarId;
         await rewriteCalendar(replica, id, (calendar) =>
-          queueRegistration(calendar, kind, { uid, displayName }, replica.getTimestamp()),
+          queueRegistration(calendar, kind, { uid, displayName }, getTimestamp(replica.clock)),
         );
       }
     });

@@ -3,8 +3,8 @@ import type { AccountServices } from '@/services/account';
 import { AccountError } from '@/services/account-error';
 import type { Backend, RemoteAccount } from '@/services/backend';
 
+import type { TaskRunner } from '../serial-queue';
 import type { Replica } from './replica';
-import type { TaskRunner } from './serial-queue';
 
 /** Access to the server and the replica for the duration of one sign-in. */
 export interface SyncContext {

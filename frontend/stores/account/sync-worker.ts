@@ -5,12 +5,12 @@ import type { AccountFailure } from '@/services/account-error';
 import type { Unsubscribe } from '@/services/system';
 
 import type { DeviceStore } from '../device-store';
+import { createSerialQueue, type TaskRunner } from '../serial-queue';
 import { type Connection, openConnection } from './connection';
 import { listPushableCalendars, pushCalendars } from './push-calendars';
 import { createEventPusher, listPushableGroups } from './push-events';
 import type { Replica } from './replica';
 import { getFailureReason } from './result';
-import { createSerialQueue, type TaskRunner } from './serial-queue';
 import type { ContextOpener } from './sync-context';
 
 const INITIAL_RETRY_DELAY_MS = 1000;

@@ -4,8 +4,6 @@ import type { CoreStores } from '../core-stores';
 import { loadPracticesStore, type PracticesStore } from './practices-store';
 import { loadRemindersStore, type RemindersStore } from './reminders-store';
 
-export { startReminderScheduler } from './reminder-scheduler';
-
 export interface PlannerStores {
   practices: PracticesStore;
   reminders: RemindersStore;

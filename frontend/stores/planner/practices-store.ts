@@ -19,6 +19,7 @@ import type { CoreServices } from '@/services/services';
 
 import type { CoreStores } from '../core-stores';
 import type { CollectionFormat } from '../storage/shard';
+import { getTimestamp } from '../timestamp';
 
 interface PracticesState {
   /** Oldest first. A tick does not change this array's identity. */
@@ -72,7 +73,6 @@ export async function loadPracticesStore(
   ]);
   const listPractices = (): Practice[] =>
     practices.listRecords().sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
-  const getTimestamp = (): string => new Date(clock.getNow()).toISOString();
   const getLog = (id: string): PracticeLog => logs.findRecord(id) ?? { id };
   const indexLogs = (): PracticeLogs => new Map(logs.listRecords().map((log) => [log.id, log]));
 
@@ -92,7 +92,7 @@ export async function loadPracticesStore(
             practiceIds.includes(id) && periods.at(-1)?.startDate === addDays(today, 1),
         )
         .map((practice) =>
-          applyPracticeContent({ ...practice, updatedAt: getTimestamp() }, practice, today),
+          applyPracticeContent({ ...practice, updatedAt: getTimestamp(clock) }, practice, today),
         ),
     }));
   }
@@ -102,7 +102,7 @@ export async function loadPracticesStore(
     logs: indexLogs(),
     createPractice: (content) =>
       practices.write(() => {
-        const createdAt = getTimestamp();
+        const createdAt = getTimestamp(clock);
         const metadata = { id: createId(), createdAt, updatedAt: createdAt, periods: [] };
         return { upserts: [applyPracticeContent(metadata, content, device.getState().today)] };
       }),
@@ -110,7 +110,7 @@ export async function loadPracticesStore(
       practices.write(() => {
         const practice = practices.findRecord(practiceId);
         if (!practice) return {};
-        const metadata = { ...practice, updatedAt: getTimestamp() };
+        const metadata = { ...practice, updatedAt: getTimestamp(clock) };
         return { upserts: [applyPracticeContent(metadata, content, getEffectiveDate(practiceId))] };
       }),
     async deletePractice(practiceId) {

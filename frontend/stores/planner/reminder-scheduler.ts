@@ -1,6 +1,3 @@
-import type { StoreApi } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
-
 import { planNotifications } from '@/domain/reminders/plan-notifications';
 import type { PlannedNotification } from '@/domain/reminders/planned-notification';
 import { t } from '@/locales/i18n';
@@ -8,6 +5,9 @@ import type { Services } from '@/services/services';
 import type { Unsubscribe } from '@/services/system';
 
 import type { CoreStores } from '../core-stores';
+import { createDebouncer } from '../debouncer';
+import { createSerialQueue } from '../serial-queue';
+import { combineSubscriptions, watchStore } from '../subscriptions';
 import type { PracticesStore } from './practices-store';
 import { createReconciler } from './reconciler';
 import type { RemindersStore } from './reminders-store';
@@ -35,17 +35,6 @@ function buildPlan(
   });
 }
 
-/** Calls `listener` when one of the values that `selectValues` returns has changed. */
-function watchStore<State>(
-  store: StoreApi<State>,
-  selectValues: (state: State) => unknown[],
-  listener: () => void,
-): Unsubscribe {
-  return store.subscribe((state, previousState) => {
-    if (!shallow(selectValues(state), selectValues(previousState))) listener();
-  });
-}
-
 function reportFailure({ reminders, overlay }: SchedulerStores): void {
   const { toast, showToast } = overlay.getState();
   // A new toast would end the Undo period of the current one.
@@ -65,9 +54,9 @@ export function startReminderScheduler(
 ): Unsubscribe {
   const { device, reminders } = stores;
   const reconcile = createReconciler(services.notifications, services.clock);
-  let lastRun = Promise.resolve();
+  const runSerially = createSerialQueue();
+  const debouncer = createDebouncer(enqueueRun, DEBOUNCE_MS);
   let isStale = true;
-  let timer: ReturnType<typeof setTimeout> | undefined;
 
   async function updateSchedule(): Promise<void> {
     if (!isStale) return;
@@ -84,15 +73,14 @@ export function startReminderScheduler(
   }
 
   function enqueueRun(): void {
-    lastRun = lastRun.then(updateSchedule).catch(() => reportFailure(stores));
+    runSerially(updateSchedule).catch(() => reportFailure(stores));
   }
 
   function requestRun(): void {
     isStale = true;
-    clearTimeout(timer);
     // Timers do not fire in the background.
-    if (device.getState().isForeground) timer = setTimeout(enqueueRun, DEBOUNCE_MS);
-    else enqueueRun();
+    if (device.getState().isForeground) debouncer.scheduleRun();
+    else debouncer.runNow();
   }
 
   /** Reads the permission without the debounce, so that the banner is correct at once. */
@@ -104,7 +92,7 @@ export function startReminderScheduler(
     requestRun();
   }
 
-  const stopFunctions = [
+  const subscriptions = [
     watchStore(stores.events, (state) => [state.events], requestRun),
     watchStore(stores.calendars, (state) => [state.calendars], requestRun),
     watchStore(stores.session, (state) => [state.account?.uid], requestRun),
@@ -119,8 +107,5 @@ export function startReminderScheduler(
     watchStore(device, (state) => [state.isForeground], handleForegroundChange),
   ];
   handleForegroundChange();
-  return () => {
-    clearTimeout(timer);
-    stopFunctions.forEach((stopWatching) => stopWatching());
-  };
+  return combineSubscriptions([debouncer.cancelRun, ...subscriptions]);
 }

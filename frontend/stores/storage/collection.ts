@@ -1,6 +1,7 @@
 import { groupItems } from '@/domain/group-items';
 import type { KeyValueStorage } from '@/services/storage';
 
+import { createSerialQueue } from '../serial-queue';
 import { createChunkedStorage } from './chunked-storage';
 import {
   type CollectionFormat,
@@ -38,7 +39,7 @@ export async function loadCollection<T extends StoredRecord>(
   const getBaseKey = (id: string): string => keyPrefix + format.getShardName(id);
   const shards = new Map<string, Shard<T>>();
   const listeners: (() => void)[] = [];
-  let lastWrite: Promise<unknown> = Promise.resolve();
+  const runSerially = createSerialQueue();
 
   const allKeys = await deviceStorage.getAllKeys();
   const storage = createChunkedStorage(deviceStorage, allKeys);
@@ -80,11 +81,7 @@ export async function loadCollection<T extends StoredRecord>(
   return {
     listRecords: () => [...shards.values()].flatMap(({ records }) => [...records.values()]),
     findRecord: (id) => shards.get(getBaseKey(id))?.records.get(id),
-    write(getChanges) {
-      const result = lastWrite.then(() => applyChanges(getChanges()));
-      lastWrite = Promise.allSettled([result]);
-      return result;
-    },
+    write: (getChanges) => runSerially(() => applyChanges(getChanges())),
     subscribe: (listener) => listeners.push(listener),
   };
 }

@@ -14,6 +14,7 @@ import type { PickedFile } from '@/services/files';
 import type { Clock } from '@/services/system';
 
 import type { CoreStores } from '../core-stores';
+import { getTimestamp } from '../timestamp';
 import { type ProgressListener, runStepsAsync } from './run-steps-async';
 import { writeEvents } from './write-events';
 
@@ -31,7 +32,7 @@ function readCalendarData({ calendars, events, settings }: CoreStores): Calendar
 /** The result has no practices. */
 export function captureBackup(clock: Clock, stores: CoreStores): Backup {
   const { calendars, events, settings } = readCalendarData(stores);
-  const createdAt = new Date(clock.getNow()).toISOString();
+  const createdAt = getTimestamp(clock);
   return { createdAt, settings, ...selectLocalRecords(calendars, events) };
 }
 

@@ -9,6 +9,7 @@ import { t } from '@/locales/i18n';
 import type { ExportMimeType, FileServices } from '@/services/files';
 import type { Services } from '@/services/services';
 
+import { getTimestamp } from '../timestamp';
 import { runStepsAsync } from './run-steps-async';
 
 /**
@@ -31,14 +32,12 @@ export async function exportCalendar(
   calendarName: string,
   events: readonly EventRecord[],
 ): Promise<void> {
-  const text = await runStepsAsync(
-    formatIcs(calendarName, events, new Date(clock.getNow()).toISOString()),
-  );
+  const text = await runStepsAsync(formatIcs(calendarName, events, getTimestamp(clock)));
   await shareText(files, buildIcsFileName(calendarName), text, 'text/calendar');
 }
 
 export function exportChurchYear(services: Services, year: number): Promise<void> {
-  const events = listYearEvents(year, new Date(services.clock.getNow()).toISOString());
+  const events = listYearEvents(year, getTimestamp(services.clock));
   return exportCalendar(services, t('transfer.export.yearName', { year }), events);
 }
 

@@ -8,6 +8,7 @@ import type { PickedFile } from '@/services/files';
 import type { CoreServices } from '@/services/services';
 
 import type { EventsStore } from '../events-store';
+import { getTimestamp } from '../timestamp';
 import { type ProgressListener, runStepsAsync } from './run-steps-async';
 import { writeEvents } from './write-events';
 
@@ -40,7 +41,7 @@ export async function readCalendarFile(
   const steps = parseIcsInSteps(await file.readText(), {
     calendarId: UNASSIGNED_CALENDAR_ID,
     timeZone: clock.getTimeZone(),
-    now: new Date(clock.getNow()).toISOString(),
+    now: getTimestamp(clock),
     createId,
   });
   const parsed = await runStepsAsync(steps, onProgress);

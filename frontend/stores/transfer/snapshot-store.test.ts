@@ -4,7 +4,8 @@ import { buildEvent } from '@nofri/dev/sample-data/builders';
 
 import { loadCoreStores } from '../core-stores';
 import { restoreCalendarData } from './backup';
-import { loadTransferStores, startSnapshotWriter } from './transfer-stores';
+import { startSnapshotWriter } from './snapshot-writer';
+import { loadTransferStores } from './transfer-stores';
 
 const SNAPSHOT_PATH = 'snapshot/calendar.json';
 

@@ -8,8 +8,8 @@ import {
 } from '@/domain/backup/backup-file';
 import type { Services } from '@/services/services';
 
-import { createSerialQueue } from '../account/serial-queue';
 import type { CoreStores } from '../core-stores';
+import { createSerialQueue } from '../serial-queue';
 import type { CollectionFormat } from '../storage/shard';
 import { captureBackup } from './backup';
 import { type ProgressListener, runStepsAsync } from './run-steps-async';
