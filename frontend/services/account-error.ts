@@ -38,13 +38,3 @@ export async function checkAcceptance(request: Promise<unknown>): Promise<boolea
     throw error;
   }
 }
-
-const REQUEST_TIMEOUT_MS = 30_000;
-
-/** Rejects with reason `timeout` after 30 seconds. `request` is not cancelled and may still succeed. */
-export function limitDuration<Value>(request: Promise<Value>): Promise<Value> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new AccountError('timeout')), REQUEST_TIMEOUT_MS);
-    request.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-}

@@ -12,7 +12,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { useServices } from '@/context/runtime';
-import { shortenText } from '@/domain/ics/text';
+import { truncateText } from '@/domain/ics/truncate-text';
 import { useFileReader } from '@/hooks/use-file-reader';
 import { useImportForm } from '@/hooks/use-import-form';
 import { t } from '@/locales/i18n';
@@ -31,7 +31,7 @@ function FileImport({ file }: { file: CalendarFile }): ReactNode {
   const header = (
     <StackHeader
       title={t('transfer.import.title')}
-      subtitle={shortenText(file.fileName, MAX_FILE_NAME_LENGTH)}
+      subtitle={truncateText(file.fileName, MAX_FILE_NAME_LENGTH)}
     />
   );
   if (form.fraction !== null) {

@@ -2,9 +2,9 @@ import type { EventContent, EventRecord } from '@nofri/contracts/event';
 import { LIMITS } from '@nofri/contracts/limits';
 
 import type { IsoDate } from '../dates/iso-date';
-import { getOccurrenceUid } from '../ics/match-events';
 import type { EditScope } from './edit-scopes';
 import type { EditContext, EventChanges } from './event-changes';
+import { getOccurrenceUid } from './occurrence-uid';
 import { hasOccurrenceAfter, hasOccurrenceBefore } from './series-dates';
 import { copyFollowingOccurrences, editAllOccurrences, type SeriesContent } from './series-edits';
 

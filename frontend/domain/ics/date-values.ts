@@ -94,7 +94,7 @@ export function toZoneWallTime({ wallTime, zone }: DateValue, targetZone: string
  */
 export function toAllDayWallTime(value: DateValue, { zones }: ReadContext): WallTime {
   if (value.zone !== 'UTC') return value.wallTime;
-  const dayBoundary = ['UTC', ...zones.listLikelyZones(Number(value.wallTime.slice(0, 4)))]
+  const dayBoundary = ['UTC', ...zones.listCandidateZones(Number(value.wallTime.slice(0, 4)))]
     .map((zone) => toZoneWallTime(value, zone))
     .find((wallTime) => ['00:00', '23:59'].includes(getTimePart(wallTime)));
   return dayBoundary ?? value.wallTime;

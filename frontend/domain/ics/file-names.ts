@@ -1,7 +1,7 @@
 import { LIMITS } from '@nofri/contracts/limits';
 
 import { t } from '../../locales/i18n';
-import { shortenText } from './text';
+import { truncateText } from './truncate-text';
 
 /** Control and direction characters, and those that a file system or a URI gives a meaning. */
 const UNSAFE_CHARACTERS =
@@ -17,5 +17,5 @@ export function buildIcsFileName(calendarName: string): string {
 /** Prefers the name that the file gives its calendar. */
 export function suggestCalendarName(calendarName: string, fileName: string): string {
   const name = calendarName || fileName.replace(/\.[^.]*$/, '');
-  return shortenText(name.replace(/\s+/g, ' ').trim(), LIMITS.calendarNameLength);
+  return truncateText(name.replace(/\s+/g, ' ').trim(), LIMITS.calendarNameLength);
 }

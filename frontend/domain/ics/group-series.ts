@@ -1,5 +1,6 @@
 import { groupItems } from '../group-items';
 import { mapInSteps, type Steps } from '../steps';
+import { hashText } from './hash-text';
 import {
   type IcsComponent,
   ORIGINAL_RULE_PROPERTY,
@@ -7,7 +8,6 @@ import {
   readOptionalValue,
 } from './properties';
 import type { ReadContext } from './read-context';
-import { hashText } from './text';
 
 /** The VEVENT components that describe one event or series. */
 export interface SeriesComponents {

@@ -2,9 +2,10 @@ import type { EventRecord } from '@nofri/contracts/event';
 import { LIMITS } from '@nofri/contracts/limits';
 
 import { getDatePart, getTimePart } from '../dates/wall-time';
+import { parseOccurrenceUid } from '../events/occurrence-uid';
 import { groupItems } from '../group-items';
 import { listChangedFields, mergeExdates } from '../sync/event-fields';
-import { indexByUid, matchEvents, parseOccurrenceUid } from './match-events';
+import { indexByUid, matchEvents } from './match-events';
 
 export interface ImportOptions {
   calendarId: string;

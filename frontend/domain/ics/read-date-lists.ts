@@ -9,7 +9,7 @@ import {
   ORIGINAL_RULE_PROPERTY,
 } from './properties';
 import type { ReadContext } from './read-context';
-import { addDuration, checkSchedule } from './read-schedule';
+import { addDuration, normalizeSchedule } from './read-schedule';
 
 /** Returns one property for each value of every comma-separated list called `name`. */
 function listValues(component: IcsComponent, name: string): IcsProperty[] {
@@ -76,7 +76,7 @@ export function readAddedSchedules(
   const properties = listValues(component, 'RDATE');
   checkEventCount(properties.length);
   const schedules = properties.map((property) =>
-    checkSchedule(parseAddedSchedule(property, component, series, context), component, context),
+    normalizeSchedule(parseAddedSchedule(property, component, series, context), component, context),
   );
   return [...new Map(schedules.map((schedule) => [schedule.start, schedule])).values()];
 }

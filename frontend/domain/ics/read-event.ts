@@ -2,6 +2,7 @@ import type { EventRecord } from '@nofri/contracts/event';
 import { LIMITS } from '@nofri/contracts/limits';
 
 import { toIsoDate } from './date-values';
+import { hashText } from './hash-text';
 import { IcsEventError, IcsFileError } from './problems';
 import { type IcsComponent, readOptionalValue } from './properties';
 import type { ReadContext } from './read-context';
@@ -9,7 +10,7 @@ import { readReminders } from './read-reminders';
 import type { Recurrence } from './read-rule';
 import { localizeSchedule } from './read-schedule';
 import { readText } from './read-text';
-import { hashText, shortenText } from './text';
+import { truncateText } from './truncate-text';
 
 const UNIX_EPOCH = new Date(0).toISOString();
 
@@ -42,7 +43,7 @@ function readUpdatedAt(component: IcsComponent, context: ReadContext): string {
 function limitSourceUid(sourceUid: string): string {
   if (sourceUid.length <= LIMITS.sourceUidLength) return sourceUid;
   const hash = hashText(sourceUid);
-  return shortenText(sourceUid, LIMITS.sourceUidLength - hash.length) + hash;
+  return truncateText(sourceUid, LIMITS.sourceUidLength - hash.length) + hash;
 }
 
 export function isCancelled(component: IcsComponent): boolean {

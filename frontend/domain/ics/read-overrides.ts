@@ -1,8 +1,8 @@
 import type { EventRecord } from '@nofri/contracts/event';
 
+import { getOccurrenceUid } from '../events/occurrence-uid';
 import type { Schedule } from '../events/schedule';
 import { compareRevisions, type SeriesComponents } from './group-series';
-import { getOccurrenceUid } from './match-events';
 import { IcsEventError } from './problems';
 import { findProperty, type IcsComponent } from './properties';
 import type { ReadContext } from './read-context';

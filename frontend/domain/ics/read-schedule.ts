@@ -29,7 +29,7 @@ export function addDuration(start: WallTime, zone: string, durationText: string)
 }
 
 /** Rejects a schedule outside the supported years, and moves an end that precedes the start. */
-export function checkSchedule(
+export function normalizeSchedule(
   schedule: Schedule,
   component: IcsComponent,
   context: ReadContext,
@@ -75,12 +75,12 @@ export function readSchedule(component: IcsComponent, context: ReadContext): Sch
     const endDate = getDatePart(exclusiveEnd);
     const isEndDateExcluded = endDate > start && getTimePart(exclusiveEnd) === '00:00';
     const end = isEndDateExcluded ? addDays(endDate, -1) : endDate;
-    return checkSchedule({ allDay: true, start, end, tz: null }, component, context);
+    return normalizeSchedule({ allDay: true, start, end, tz: null }, component, context);
   }
   const start = startValue.wallTime;
   const tz = startValue.zone ?? context.timeZone;
   const end = readEnd(component, start, tz, context);
-  return checkSchedule({ allDay: false, start, end, tz }, component, context);
+  return normalizeSchedule({ allDay: false, start, end, tz }, component, context);
 }
 
 /** Returns null in the second pass of an hour that DST repeats, which a wall time cannot express. */

@@ -2,16 +2,17 @@ import type { EventContent } from '@nofri/contracts/event';
 import { LIMITS } from '@nofri/contracts/limits';
 
 import { t } from '../../locales/i18n';
+import { convertHtmlToText } from './html-to-text';
 import { type IcsComponent, readOptionalValue, readValue } from './properties';
 import type { ReadContext } from './read-context';
-import { convertHtmlToText, shortenText } from './text';
+import { truncateText } from './truncate-text';
 
 /** A decoder's substitute for bytes that are not UTF-8. */
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
 export function formatTitle(summary: string): string {
   return (
-    shortenText(summary.replaceAll('\n', ' '), LIMITS.eventTitleLength) || t('transfer.untitled')
+    truncateText(summary.replaceAll('\n', ' '), LIMITS.eventTitleLength) || t('transfer.untitled')
   );
 }
 
@@ -43,7 +44,7 @@ export function readText(
   }
   return {
     title: formatTitle(summary),
-    location: shortenText(location, LIMITS.eventLocationLength) || null,
-    notes: shortenText(notes, LIMITS.eventNotesLength) || null,
+    location: truncateText(location, LIMITS.eventLocationLength) || null,
+    notes: truncateText(notes, LIMITS.eventNotesLength) || null,
   };
 }

@@ -11,7 +11,7 @@ export interface ZoneTransition {
 }
 
 /** Shorter than the shortest period between two transitions, Morocco's Ramadan time. */
-const SCAN_INTERVAL = 28 * MILLISECONDS_PER_DAY;
+const SCAN_INTERVAL_MS = 28 * MILLISECONDS_PER_DAY;
 
 /** Bisects to the minute: `tzScan` of @date-fns/tz stops at the hour, which misses Adelaide. */
 function findTransition(zone: string, start: Instant, end: Instant): ZoneTransition | null {
@@ -30,8 +30,8 @@ function findTransition(zone: string, start: Instant, end: Instant): ZoneTransit
 export function listTransitions(zone: string, year: number): ZoneTransition[] {
   const yearEnd = Date.UTC(year + 1, 0);
   const transitions: ZoneTransition[] = [];
-  for (let start = Date.UTC(year, 0); start < yearEnd; start += SCAN_INTERVAL) {
-    const transition = findTransition(zone, start, Math.min(start + SCAN_INTERVAL, yearEnd));
+  for (let start = Date.UTC(year, 0); start < yearEnd; start += SCAN_INTERVAL_MS) {
+    const transition = findTransition(zone, start, Math.min(start + SCAN_INTERVAL_MS, yearEnd));
     if (transition) transitions.push(transition);
   }
   return transitions;

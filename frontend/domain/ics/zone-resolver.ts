@@ -8,7 +8,7 @@ export interface ZoneResolver {
   /** The IANA zone that a TZID means in `year`, or null when it is unknown. */
   resolveZone: (tzid: string, year: number) => string | null;
   /** The zones that the file names, then the device zone. */
-  listLikelyZones: (year: number) => string[];
+  listCandidateZones: (year: number) => string[];
 }
 
 /**
@@ -17,8 +17,8 @@ export interface ZoneResolver {
  */
 const WINDOWS_ZONES = new Map(Object.entries(windowsZones));
 
-/** Preferred among the zones that have the same offsets. */
-const POPULOUS_ZONES = [
+/** Of the zones that have the same offsets, a widely used one is chosen. */
+const PREFERRED_ZONES = [
   'UTC',
   'America/New_York',
   'America/Chicago',
@@ -60,7 +60,7 @@ function findCustomZone(
   deviceZone: string,
 ): string | undefined {
   const suggestedZones = listSuggestedZones(tzid);
-  const zones = [...suggestedZones, deviceZone, ...POPULOUS_ZONES, ...WINDOWS_ZONES.values()];
+  const zones = [...suggestedZones, deviceZone, ...PREFERRED_ZONES, ...WINDOWS_ZONES.values()];
   if (definition?.children.length) {
     return findMatchingZone(zones, readDefinedOffsets(definition, year), year);
   }
@@ -87,10 +87,10 @@ export function createZoneResolver(calendar: IcsComponent, deviceZone: string): 
   const resolveZone: ZoneResolver['resolveZone'] = (tzid, year) =>
     getYearResolver(tzid.trim())(year);
 
-  const listLikelyZones = memoize((year: number): string[] => {
+  const listCandidateZones = memoize((year: number): string[] => {
     const tzids = [readOptionalValue(calendar, 'X-WR-TIMEZONE'), ...definitions.keys()];
     return [...new Set([...tzids.flatMap((tzid) => resolveZone(tzid, year) ?? []), deviceZone])];
   });
 
-  return { resolveZone, listLikelyZones };
+  return { resolveZone, listCandidateZones };
 }

@@ -21,13 +21,13 @@ export function listOrphanedEvents(
 }
 
 /** `event` and the records of its calendar that it descends from. */
-function listLineage(
+function listEventAndAncestors(
   event: StoredEvent,
   eventsById: Map<string | undefined, StoredEvent>,
 ): StoredEvent[] {
   const original = eventsById.get(event.pendingChange?.originalId);
   return original?.calendarId === event.calendarId
-    ? [event, ...listLineage(original, eventsById)]
+    ? [event, ...listEventAndAncestors(original, eventsById)]
     : [event];
 }
 
@@ -43,7 +43,7 @@ export function findIncomingChanges(
   const eventsById = new Map(groupedEvents.map((event) => [event.id, event]));
   const targets = groupedEvents
     .filter((event) => event.calendarId === calendarId && !event.deleted)
-    .flatMap((event) => listLineage(event, eventsById))
+    .flatMap((event) => listEventAndAncestors(event, eventsById))
     .filter(({ fieldUpdatedAt }) => !fieldUpdatedAt);
   const targetIds = new Set<string | undefined>(targets.map(({ id }) => id));
   const originalIds = new Set(targets.map(({ pendingChange }) => pendingChange?.originalId));

@@ -1,6 +1,7 @@
 import type { FailureDetails } from '@nofri/contracts/callables';
 
-import { AccountError, type AccountFailure, limitDuration } from '../account-error';
+import { AccountError, type AccountFailure } from '../account-error';
+import { enforceTimeout } from '../request-timeout';
 
 /** Firestore's codes have no prefix. */
 const REASONS_BY_CODE: Partial<Record<string, AccountFailure>> = {
@@ -35,7 +36,7 @@ export function toAccountError(error: unknown): AccountError {
 
 export const runRequest: RequestRunner = async (request) => {
   try {
-    return await limitDuration(request());
+    return await enforceTimeout(request());
   } catch (error) {
     throw toAccountError(error);
   }

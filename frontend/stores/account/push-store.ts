@@ -3,7 +3,8 @@ import type { PushData } from '@nofri/contracts/push';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AccountServices } from '@/services/account';
-import { AccountError, limitDuration } from '@/services/account-error';
+import { AccountError } from '@/services/account-error';
+import { enforceTimeout } from '@/services/request-timeout';
 
 import type { EventsStore } from '../events-store';
 import { createSerialQueue } from '../serial-queue';
@@ -58,7 +59,7 @@ async function releaseToken({ services, tokens }: PushInputs, record: TokenRecor
   const remote = (await requireBackend(services)).openAccount(record.uid);
   const outcomes = await Promise.allSettled([
     remote.callFunction('unregisterPushToken', { token: record.token }),
-    limitDuration(services.push.unregister()),
+    enforceTimeout(services.push.unregister()),
   ]);
   if (outcomes.every(({ status }) => status === 'rejected')) throw new AccountError('unreachable');
   await tokens.write(() => ({ removedIds: [record.id] }));
@@ -94,7 +95,7 @@ export function createPushStore(inputs: PushInputs): PushStore {
     if (!replica.getSession()) return 'inactive';
 
     const { uid, remote } = await openContext();
-    const pushToken = await limitDuration(services.push.register());
+    const pushToken = await enforceTimeout(services.push.register());
     if (typeof pushToken === 'string') return pushToken;
     const current = tokens.findRecord(TOKEN_RECORD_ID);
     if (current !== confirmedRecord || current?.token !== pushToken.token) {

@@ -32,7 +32,7 @@ export function createSyncStore(replica: Replica, worker: SyncWorker): SyncStore
     ...worker.state.getState(),
     ...readSummary(),
     syncNow: () => captureResult(worker.syncNow),
-    startWorker: worker.start,
+    startWorker: worker.startWorker,
   }));
   worker.state.subscribe((state) => store.setState(state));
   for (const collection of [replica.session, replica.calendars, replica.events]) {

@@ -1,7 +1,7 @@
 import { buildEvent } from '@nofri/dev/sample-data/builders';
 import { ACCOUNT_SEED, launchStores, runWorker } from '@nofri/dev/testing/launch-stores';
 
-import { limitDuration } from '@/services/account-error';
+import { enforceTimeout } from '@/services/request-timeout';
 
 const [HYMNS] = ACCOUNT_SEED.events;
 const NOW = Date.parse('2027-01-30T14:41:00Z');
@@ -55,7 +55,7 @@ test('an unreachable server keeps the edit pending and is retried with backoff',
 
 test('a request fails with reason timeout after 30 seconds', async () => {
   const onError = jest.fn();
-  limitDuration(new Promise(() => undefined)).catch(({ reason }) => onError(reason));
+  enforceTimeout(new Promise(() => undefined)).catch(({ reason }) => onError(reason));
   await runWorker(29_999);
   expect(onError).not.toHaveBeenCalled();
   await runWorker(1);

@@ -25,7 +25,7 @@ export interface WorkerState {
 
 export interface SyncWorker {
   state: StoreApi<WorkerState>;
-  start: () => Unsubscribe;
+  startWorker: () => Unsubscribe;
   /** Reconnects, pulls, and pushes all that is ready. Rejects with the first failure. */
   syncNow: () => Promise<void>;
   /** Runs a task while no cycle does. */
@@ -149,7 +149,7 @@ export function createSyncWorker(inputs: WorkerInputs): SyncWorker {
   replica.events.subscribe(scheduleCycle);
   replica.undoHolds.subscribe(scheduleCycle);
 
-  function start(): Unsubscribe {
+  function startWorker(): Unsubscribe {
     isStarted = true;
     const stopConnectivity = subscribeToConnectivity((isNowOnline) => {
       if (isNowOnline === isOnline) return;
@@ -173,7 +173,7 @@ export function createSyncWorker(inputs: WorkerInputs): SyncWorker {
 
   return {
     state,
-    start,
+    startWorker,
     runBetweenCycles,
     syncNow: () =>
       runBetweenCycles(async () => {

@@ -27,7 +27,7 @@ export function createReconciler(
     return trigger.type === 'date' && trigger.instant < clock.getNow() + MIN_LEAD_MS;
   }
 
-  return async function reconcile(plan) {
+  return async function reconcilePlan(plan) {
     const timeZone = clock.getTimeZone();
     const pendingIds = new Set(await notifications.listPendingIds());
     const plannedIds = new Set(plan.map(({ id }) => id));

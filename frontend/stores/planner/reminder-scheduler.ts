@@ -53,7 +53,7 @@ export function startReminderScheduler(
   stores: SchedulerStores,
 ): Unsubscribe {
   const { device, reminders } = stores;
-  const reconcile = createReconciler(services.notifications, services.clock);
+  const reconcilePlan = createReconciler(services.notifications, services.clock);
   const runSerially = createSerialQueue();
   const debouncer = createDebouncer(enqueueRun, DEBOUNCE_MS);
   let isStale = true;
@@ -64,7 +64,7 @@ export function startReminderScheduler(
     await reminders.getState().refreshPermission();
     const { permission, requestPermission } = reminders.getState();
     const plan = permission === 'denied' ? [] : buildPlan(services, stores);
-    await reconcile(permission === 'granted' ? plan : []);
+    await reconcilePlan(permission === 'granted' ? plan : []);
     reminders.setState({ hasSchedulingFailed: false });
 
     // Reminders also arrive by import, restore and sync, where no form asks for permission.

@@ -1,19 +1,19 @@
 import type { KeyValueStorage } from '@/services/storage';
 
 /** iOS replaces a value atomically only while it is longer than 1,024 characters. */
-const MINIMUM_VALUE_LENGTH = 1025;
+const MIN_VALUE_LENGTH = 1025;
 
 /** Android cannot read a value over about 2 MB, and a UTF-16 unit takes up to 3 bytes in UTF-8. */
-const MAXIMUM_VALUE_LENGTH = 600_000;
+const MAX_VALUE_LENGTH = 600_000;
 
 const CHUNK_KEY_PREFIX = 'nofri-chunks/';
 const MANIFEST_PREFIX = '{"chunkKeys":';
 
 function splitValue(value: string): string[] {
-  if (value.length <= MAXIMUM_VALUE_LENGTH) return [value];
+  if (value.length <= MAX_VALUE_LENGTH) return [value];
   // UTF-8 cannot encode half of a surrogate pair.
-  const isInsidePair = (value.codePointAt(MAXIMUM_VALUE_LENGTH - 1) ?? 0) > 0xffff;
-  const endIndex = MAXIMUM_VALUE_LENGTH - (isInsidePair ? 1 : 0);
+  const isInsidePair = (value.codePointAt(MAX_VALUE_LENGTH - 1) ?? 0) > 0xffff;
+  const endIndex = MAX_VALUE_LENGTH - (isInsidePair ? 1 : 0);
   return [value.slice(0, endIndex), ...splitValue(value.slice(endIndex))];
 }
 
@@ -74,7 +74,7 @@ export function createChunkedStorage(
       const replacedKeys = listChunkKeys(key);
       const chunks = splitValue(value);
       const storedValue = chunks.length > 1 ? await writeChunks(key, chunks) : value;
-      await storage.setItem(key, storedValue.padEnd(MINIMUM_VALUE_LENGTH));
+      await storage.setItem(key, storedValue.padEnd(MIN_VALUE_LENGTH));
       await removeChunks(replacedKeys);
     },
     async removeItem(key) {

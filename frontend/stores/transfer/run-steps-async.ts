@@ -3,10 +3,10 @@ import type { Steps } from '@/domain/steps';
 /** `fraction` is 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
-const TIME_SLICE_MILLISECONDS = 32;
+const TIME_SLICE_MS = 32;
 
 /** Resolves after pending touches and renders have run. */
-export function yieldToInterface(): Promise<void> {
+export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
@@ -18,9 +18,9 @@ export async function runStepsAsync<Result>(
   let sliceStartTime = performance.now();
   let step = steps.next();
   while (!step.done) {
-    if (performance.now() - sliceStartTime >= TIME_SLICE_MILLISECONDS) {
+    if (performance.now() - sliceStartTime >= TIME_SLICE_MS) {
       onProgress?.(step.value);
-      await yieldToInterface();
+      await yieldToEventLoop();
       sliceStartTime = performance.now();
     }
     step = steps.next();

@@ -3,7 +3,7 @@ import type { EventRecord } from '@nofri/contracts/event';
 import { groupItems } from '@/domain/group-items';
 
 import { EVENTS_FORMAT, type EventsStore } from '../events-store';
-import { type ProgressListener, yieldToInterface } from './run-steps-async';
+import { type ProgressListener, yieldToEventLoop } from './run-steps-async';
 
 const MIN_BATCH_SIZE = 1000;
 
@@ -33,6 +33,6 @@ export async function writeEvents(
   for (const [index, upserts] of batches.entries()) {
     await events.getState().applyChanges({ upserts, removedIds: [] });
     onProgress((index + 1) / batches.length);
-    await yieldToInterface();
+    await yieldToEventLoop();
   }
 }

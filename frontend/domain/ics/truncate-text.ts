@@ -1,0 +1,8 @@
+/** Limits `text` to `maxLength` UTF-16 code units, ellipsis included, without dividing a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  return `${text
+    .slice(0, maxLength - 1)
+    .replace(/[\uD800-\uDBFF]$/, '')
+    .trimEnd()}…`;
+}
