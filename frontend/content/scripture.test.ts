@@ -42,14 +42,20 @@ test.each(['kjv', 'web'])('no %s verse is empty or has markup or stray spaces', 
   expect(invalidVerses).toEqual([]);
 });
 
-test('40 references in nine sets are not bundled, and each of their readings has a summary', () => {
+describe('books that are not bundled', () => {
   const isUnbundled = ({ refs }) => !refs.every(isBundled);
   const unbundledReadings = readings.filter(isUnbundled);
-  expect(unbundledReadings.flatMap(({ refs }) => refs)).toHaveLength(40);
-  expect(
-    Object.values(readingSets).filter((set) => listReadings(set).some(isUnbundled)),
-  ).toHaveLength(9);
-  expect(unbundledReadings.filter(({ refs }) => !findSummary(refs))).toEqual([]);
+
+  test('have 40 references in nine sets', () => {
+    expect(unbundledReadings.flatMap(({ refs }) => refs)).toHaveLength(40);
+    expect(
+      Object.values(readingSets).filter((set) => listReadings(set).some(isUnbundled)),
+    ).toHaveLength(9);
+  });
+
+  test('have a summary for each reading', () => {
+    expect(unbundledReadings.filter(({ refs }) => !findSummary(refs))).toEqual([]);
+  });
 });
 
 test('four readings have a name instead of references', () => {

@@ -27,9 +27,13 @@ test('a user who never signs in causes no request and does not load the backend'
   expect(app.services.account.requests).toEqual([]);
 });
 
-test('the status follows the connection, and the last sync survives a restart', async () => {
+test('the status is synced after an online launch', async () => {
   const app = await launchStores();
   expect(app.getState('sync').status).toBe('synced');
+});
+
+test('an offline restart keeps the time of the last sync', async () => {
+  const app = await launchStores();
   await app.setOnline(false);
   expect((await app.restart()).getState('sync')).toMatchObject({
     status: 'offline',
