@@ -54,9 +54,9 @@ function interceptRequests(remote: RemoteAccount, network: Network): RemoteAccou
   const observedRemote: RemoteAccount = {
     ...remote,
     pullEvents: (calendarId, cursor, onPage) =>
-      remote.pullEvents(calendarId, cursor, (documents) => {
+      remote.pullEvents(calendarId, cursor, (documents, lastSyncedAt) => {
         documents.forEach(({ id }) => network.readEventIds.add(id));
-        return onPage(documents);
+        return onPage(documents, lastSyncedAt);
       }),
     subscribeToEvents: (calendarId, cursor, { onValue, onError }) =>
       remote.subscribeToEvents(calendarId, cursor, {
