@@ -43,19 +43,7 @@ export const scenes = [
   createScene('form-longest', full, /^Servants/, 'Edit calendar'),
   createScene('local', local, /^Family,/),
   createScene('local-share', local, /^Family,/, /^Share this calendar/),
-  {
-    name: 'owner',
-    options: shared,
-    async open(page) {
-      // Some variants change today's date, so the expiry is relative to it.
-      await page.evaluate((code) => {
-        const { account, clock } = window.previewServices;
-        const expiresAt = new Date(clock.getNow() + 6 * 86_400_000).toISOString();
-        Reflect.get(account, 'script').results = { readInvite: { code, expiresAt } };
-      }, SAMPLE_INVITE.code);
-      await tapControls(page, 'Calendars', /^Family,/);
-    },
-  },
+  createScene('owner', shared, /^Family,/),
   createScene('owner-delete', shared, /^Family,/, 'Delete calendar'),
   createScene('owner-leave', shared, /^Family,/, 'Leave calendar'),
   createScene('owner-remove-member', shared, /^Family,/, 'Remove Bishoy'),

@@ -10,3 +10,11 @@ export function useCurrentInstant(): Instant {
     () => Math.floor(clock.getNow() / MILLISECONDS_PER_MINUTE) * MILLISECONDS_PER_MINUTE,
   );
 }
+
+/** Corrected for a wrong device clock, for comparison with an instant that the server set. */
+export function useServerInstant(): Instant {
+  const getSession = useAppStore('replica', (state) => state.getSession);
+  // The sync store updates after each write to the session.
+  const clockOffset = useAppStore('sync', () => getSession()?.clockOffset ?? 0);
+  return useCurrentInstant() + clockOffset;
+}

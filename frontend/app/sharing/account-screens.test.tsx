@@ -127,6 +127,17 @@ describe('an action that needs an account', () => {
     expect(services.account.requests).toEqual([]);
   });
 
+  test('the calendar being shared is not among those offered for upload', async () => {
+    const services = await renderAccountApp(FAMILY_SEED);
+    await pressControls('Calendars', /^Family,/, /^Share this calendar/, 'Share calendar');
+    await signInWithGoogle();
+    expect(screen.queryByRole('checkbox', { name: /^Family,/ })).toBeNull();
+    await pressControl('Continue without uploading');
+    expect(listRequestInputs(services, 'registerCalendar')).toMatchObject([
+      { name: 'Family', kind: 'shared' },
+    ]);
+  });
+
   test('joining continues after sign-in', async () => {
     const services = await renderAccountApp();
     await openLink(services, 'nofri://join/K7QM4XTD');

@@ -8,9 +8,8 @@ import { ColorPicker } from '@/components/calendars/color-picker';
 import { NameField } from '@/components/calendars/name-field';
 import { Card } from '@/components/ui/card';
 import { FormHeader } from '@/components/ui/headers';
-import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
-import { Toggle } from '@/components/ui/toggle';
+import { ToggleRow } from '@/components/ui/toggle-row';
 import { useAppStore } from '@/context/runtime';
 import { suggestCalendarColor } from '@/domain/calendars/suggest-color';
 import { useRequireAccount } from '@/hooks/use-account';
@@ -71,17 +70,12 @@ export function CalendarFormScreen({ navigation, route }: ScreenProps<'CalendarF
       </Card>
       {!calendarId && (
         <Card>
-          <ListRow
+          <ToggleRow
             icon="people-outline"
-            title={t('calendars.form.shared')}
             subtitle={t('sharing.share.hint')}
-            trailing={
-              <Toggle
-                label={t('calendars.form.shared')}
-                value={shouldShare}
-                onChange={setShouldShare}
-              />
-            }
+            label={t('calendars.form.shared')}
+            value={shouldShare}
+            onChange={setShouldShare}
           />
         </Card>
       )}

@@ -6,6 +6,7 @@ import {
   advanceTime,
   openLink,
   pressControl,
+  renderApp,
   restartApp,
   setSwitch,
   typeText,
@@ -108,6 +109,12 @@ describe('invites', () => {
     await openFamilySettings({ results: { readInvite } });
     expect(screen.getByText('The code has expired')).toBeVisible();
     expect(screen.queryByText('K7QM-4XTD')).toBeNull();
+  });
+
+  test('a device clock that is a year fast does not expire the code', async () => {
+    await renderApp({ seed: SHARED_SEED, now: '2028-01-30T14:41:00Z' });
+    await pressControls('Calendars', /^Family,/);
+    expect(screen.getByText('Expires in 6 days')).toBeVisible();
   });
 
   test('the code loads when the connection returns', async () => {

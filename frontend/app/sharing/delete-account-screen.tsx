@@ -7,7 +7,7 @@ import { StackHeader } from '@/components/ui/headers';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
-import { Toggle } from '@/components/ui/toggle';
+import { ToggleRow } from '@/components/ui/toggle-row';
 import { useAppStore } from '@/context/runtime';
 import { useAccount } from '@/hooks/use-account';
 import { useAutoClose } from '@/hooks/use-auto-close';
@@ -50,18 +50,13 @@ export function DeleteAccountScreen(): ReactNode {
         <ListRow icon="phone-portrait-outline" title={t('account.delete.local')} />
       </Section>
       <Card>
-        <ListRow
+        <ToggleRow
           icon="copy-outline"
-          title={t('account.delete.keepCopy')}
           subtitle={t('account.delete.keepCopyHint')}
-          trailing={
-            <Toggle
-              label={t('account.delete.keepCopy')}
-              value={shouldKeepCopy}
-              disabled={isBusy}
-              onChange={setShouldKeepCopy}
-            />
-          }
+          label={t('account.delete.keepCopy')}
+          value={shouldKeepCopy}
+          disabled={isBusy}
+          onChange={setShouldKeepCopy}
         />
       </Card>
       <FailureBanner failure={failure && { ...failure, retry: confirmDeletion }} />

@@ -12,7 +12,7 @@ import { Chip } from '@/components/ui/chip';
 import { TextField } from '@/components/ui/text-field';
 import type { RequestFailure } from '@/hooks/use-request';
 import { t } from '@/locales/i18n';
-import { FONTS } from '@/styles/tokens';
+import { COMPACT_FONT_SCALE, FONTS } from '@/styles/tokens';
 
 import { FailureBanner } from './failure-banner';
 
@@ -86,6 +86,7 @@ export function CodeForm({
           autoComplete="one-time-code"
           autoCorrect={false}
           enterKeyHint="go"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           value={value}
           onChangeText={changeText}
           onSubmitEditing={() => submitForm()}

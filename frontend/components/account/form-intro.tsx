@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { createStylesHook } from '@/context/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useHasLargeText } from '@/hooks/use-device';
 import { COMPACT_FONT_SCALE, RADII } from '@/styles/tokens';
+
+/** In a shorter window the emblem would push the form's button under the keyboard. */
+const MIN_EMBLEM_WINDOW_HEIGHT = 700;
 
 interface FormIntroProps {
   icon: IconName;
@@ -16,12 +20,16 @@ interface FormIntroProps {
 /** The emblem, title and explanation above a step of signing in or joining. */
 export function FormIntro({ icon, title, message }: FormIntroProps): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const hasEmblem = useWindowDimensions().height >= MIN_EMBLEM_WINDOW_HEIGHT && !hasLargeText;
   useAnnouncement(title);
   return (
     <View style={styles.intro}>
-      <View style={styles.emblem}>
-        <Icon name={icon} size={icon === 'coptic-cross' ? 58 : 40} color="goldOnPrimary" />
-      </View>
+      {hasEmblem && (
+        <View style={styles.emblem}>
+          <Icon name={icon} size={icon === 'coptic-cross' ? 58 : 40} color="goldOnPrimary" />
+        </View>
+      )}
       <AppText
         role="heading"
         variant="title"

@@ -30,7 +30,7 @@ export function ProviderButtons({ onSignedIn }: { onSignedIn: () => void }): Rea
   return (
     <>
       {providerNames.map((name) => (
-        <View key={name} style={[styles.button, isBusy && styles.busy]}>
+        <View key={name} aria-disabled={isBusy} style={[styles.button, isBusy && styles.busy]}>
           {name === 'apple' ? (
             <AppleButton
               appearance={colorScheme === 'dark' ? 'white' : 'black'}

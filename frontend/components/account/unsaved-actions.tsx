@@ -49,14 +49,16 @@ export function UnsavedActions({ changes }: { changes: readonly UnsavedChange[] 
 
   return (
     <View style={styles.actions}>
-      <Button
-        isCompact
-        variant={count > 1 ? 'primary' : 'secondary'}
-        label={copyLabel}
-        accessibilityLabel={count > 1 ? copyLabel : `${copyLabel}, ${title}`}
-        isBusy={isBusy}
-        onPress={() => runRequest(copyChanges, reportCopies)}
-      />
+      <View style={styles.copy}>
+        <Button
+          isCompact
+          variant={count > 1 ? 'primary' : 'secondary'}
+          label={copyLabel}
+          accessibilityLabel={count > 1 ? copyLabel : `${copyLabel}, ${title}`}
+          isBusy={isBusy}
+          onPress={() => runRequest(copyChanges, reportCopies)}
+        />
+      </View>
       <Button
         isCompact
         variant="text"
@@ -70,12 +72,6 @@ export function UnsavedActions({ changes }: { changes: readonly UnsavedChange[] 
 }
 
 const styles = StyleSheet.create({
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: 12,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-  },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 12 },
+  copy: { flexGrow: 1 },
 });

@@ -29,9 +29,9 @@ export function UnsavedChangeCard({ change }: { change: UnsavedChange }): ReactN
         <AppText variant="secondary" color="error" style={styles.reason}>
           {t(`sync.unsavedReasons.${reason}`)}
         </AppText>
+        {/* The key resets the request state when the list recycles this card. */}
+        <UnsavedActions key={change.id} changes={[change]} />
       </View>
-      {/* The key resets the request state when the list recycles this card. */}
-      <UnsavedActions key={change.id} changes={[change]} />
     </Card>
   );
 }
@@ -39,5 +39,5 @@ export function UnsavedChangeCard({ change }: { change: UnsavedChange }): ReactN
 const styles = StyleSheet.create({
   card: { marginBottom: 12 },
   content: { gap: 2, padding: 14 },
-  reason: { paddingTop: 6 },
+  reason: { paddingTop: 6, paddingBottom: 10 },
 });

@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Touchable } from '@/components/ui/touchable';
 import type { CalendarRecord } from '@/domain/calendars/calendar-record';
-import { useCurrentInstant } from '@/hooks/use-current-instant';
+import { useServerInstant } from '@/hooks/use-current-instant';
 import { useInvite } from '@/hooks/use-invite';
 import { useOverlay } from '@/hooks/use-overlay';
 import { t } from '@/locales/i18n';
@@ -53,7 +53,7 @@ function InviteAction({ label, color, onPress }: InviteActionProps): ReactNode {
 }
 
 export function InviteCard({ calendar }: { calendar: CalendarRecord }): ReactNode {
-  const now = useCurrentInstant();
+  const now = useServerInstant();
   const { requestConfirmation } = useOverlay();
   const { result, isOffline, reloadInvite, issueInvite, revokeInvite } = useInvite(calendar);
   const title = t('sharing.invite.title');

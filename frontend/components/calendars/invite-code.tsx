@@ -10,7 +10,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Chip } from '@/components/ui/chip';
 import { useServices } from '@/context/runtime';
 import { useCardWidth } from '@/hooks/use-card-width';
-import { useCurrentInstant } from '@/hooks/use-current-instant';
+import { useServerInstant } from '@/hooks/use-current-instant';
 import { useHasLargeText } from '@/hooks/use-device';
 import { useOverlay } from '@/hooks/use-overlay';
 import { t } from '@/locales/i18n';
@@ -29,7 +29,7 @@ export function InviteCode({ invite, calendarName }: InviteCodeProps): ReactNode
   const { showToast } = useOverlay();
   const hasLargeText = useHasLargeText();
   const isStacked = useCardWidth() < MIN_ROW_WIDTH || hasLargeText;
-  const duration = formatDistanceStrict(invite.expiresAt, useCurrentInstant());
+  const duration = formatDistanceStrict(invite.expiresAt, useServerInstant());
   const code = formatCode(invite.code);
   const link = createJoinLink(invite.code);
 

@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { NotificationBanner } from '@/components/reminders/notification-banner';
-import { ListRow } from '@/components/ui/list-row';
-import { Toggle } from '@/components/ui/toggle';
+import { ToggleRow } from '@/components/ui/toggle-row';
 import { useAppStore } from '@/context/runtime';
 import { useAccount } from '@/hooks/use-account';
 import { useRequestNotificationPermission } from '@/hooks/use-notification-permission';
@@ -27,18 +26,13 @@ export function MuteRow({ calendarId }: { calendarId: string }): ReactNode {
 
   return (
     <>
-      <ListRow
+      <ToggleRow
         icon={isEnabled ? 'notifications-outline' : 'notifications-off-outline'}
-        title={t('sharing.notify')}
         subtitle={hasPushProblem ? t(`sharing.pushStatus.${pushStatus}`) : undefined}
-        trailing={
-          <Toggle
-            label={t('sharing.notify')}
-            value={isEnabled}
-            disabled={isBusy}
-            onChange={setEnabled}
-          />
-        }
+        label={t('sharing.notify')}
+        value={isEnabled}
+        disabled={isBusy}
+        onChange={setEnabled}
       />
       {isEnabled && <NotificationBanner isInCard />}
     </>
