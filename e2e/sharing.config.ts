@@ -7,7 +7,8 @@ export default defineConfig(
   { ...previewConfig, projects: [{ name: 'emulator', testMatch: '*.emulator.ts' }] },
   {
     timeout: 240_000,
-    // The first call of each emulated function starts a process.
+    // The emulator starts a process for each function's first call, and another for a concurrent one.
+    workers: 1,
     expect: { timeout: 45_000 },
     use: { actionTimeout: 45_000 },
     webServer: {
