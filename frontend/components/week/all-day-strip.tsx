@@ -9,10 +9,10 @@ import { type IsoDate, isSupportedDate } from '@/domain/dates/iso-date';
 import type { AllDayBar } from '@/domain/events/week-layout';
 import { useShowDate } from '@/hooks/use-show-date';
 import { t } from '@/locales/i18n';
-import { FONTS } from '@/styles/tokens';
 
+import { ColumnLabel } from './column-label';
 import { EventBlock } from './event-block';
-import { AXIS_WIDTH, limitLineCount } from './metrics';
+import { AXIS_WIDTH } from './metrics';
 
 const LANE_HEIGHT = 24;
 /** Half a lane shows that the strip scrolls. */
@@ -45,15 +45,13 @@ function FeastCell({ date }: { date: IsoDate }): ReactNode {
           onPress={() => showDate(date, 'day')}
           style={styles.feast}
         >
-          <AppText
-            variant="caption"
+          <ColumnLabel
+            isCentered
+            text={feast.shortName}
             color="feast"
-            numberOfLines={limitLineCount(feast.shortName, 2)}
+            maxLineCount={2}
             maxFontSizeMultiplier={1}
-            style={styles.feastName}
-          >
-            {feast.shortName}
-          </AppText>
+          />
         </Touchable>
       )}
     </View>
@@ -115,5 +113,4 @@ const useStyles = createStylesHook((palette) => ({
     borderColor: palette.surface,
     backgroundColor: palette.feastBackground,
   },
-  feastName: { fontFamily: FONTS.semibold, letterSpacing: -0.4, textAlign: 'center' },
 }));

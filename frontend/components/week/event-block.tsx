@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
 import { usePalette } from '@/context/theme';
 import { formatDate } from '@/domain/dates/format';
@@ -12,9 +11,9 @@ import { useCalendarColor } from '@/hooks/use-calendar';
 import { useIs24HourClock } from '@/hooks/use-device';
 import { useOpenEvent } from '@/hooks/use-open-event';
 import { applyOpacity } from '@/styles/palettes';
-import { FONTS } from '@/styles/tokens';
 
-import { limitLineCount, WEEK_FONT_SCALE } from './metrics';
+import { ColumnLabel } from './column-label';
+import { WEEK_FONT_SCALE } from './metrics';
 
 interface EventBlockProps {
   occurrence: Occurrence;
@@ -41,14 +40,11 @@ export function EventBlock({ occurrence, date, lineCount, frame }: EventBlockPro
           style={[styles.tint, { borderColor: color, backgroundColor: applyOpacity(color, 0.17) }]}
         >
           {lineCount > 0 && (
-            <AppText
-              variant="caption"
-              numberOfLines={limitLineCount(event.title, lineCount)}
+            <ColumnLabel
+              text={event.title}
+              maxLineCount={lineCount}
               maxFontSizeMultiplier={WEEK_FONT_SCALE}
-              style={styles.title}
-            >
-              {event.title}
-            </AppText>
+            />
           )}
         </View>
       </View>
@@ -60,5 +56,4 @@ const styles = StyleSheet.create({
   frame: { position: 'absolute', paddingHorizontal: 0.5, paddingVertical: 1 },
   block: { flex: 1, overflow: 'hidden', borderRadius: 5 },
   tint: { flex: 1, paddingStart: 2, paddingTop: 3, borderStartWidth: 3 },
-  title: { fontFamily: FONTS.semibold, letterSpacing: -0.25 },
 });

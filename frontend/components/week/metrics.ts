@@ -5,8 +5,3 @@ export const WEEK_FONT_SCALE = 1.15;
 export function toAxisOffset(minuteCount: number): number {
   return (minuteCount / 60) * HOUR_HEIGHT;
 }
-
-/** No more lines than words, so that a single word is shortened rather than broken. */
-export function limitLineCount(text: string, maxLineCount: number): number {
-  return Math.min(text.split(' ').length, maxLineCount);
-}

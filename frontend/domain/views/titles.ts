@@ -2,7 +2,12 @@ import { t } from '../../locales/i18n';
 import { toCopticDate } from '../church/coptic-date';
 import { getCopticMonth } from '../church/coptic-months';
 import { type DateStyle, formatDate } from '../dates/format';
-import { countDaysBetween, type DateRange, type IsoDate } from '../dates/iso-date';
+import {
+  clampToSupportedDate,
+  countDaysBetween,
+  type DateRange,
+  type IsoDate,
+} from '../dates/iso-date';
 import type { CalendarSystem } from './pages';
 
 export interface ViewTitle {
@@ -32,14 +37,20 @@ export function formatDateRange(range: DateRange, style: DateStyle): string {
   return formatRange(range, (date) => formatDate(date, style).split(' '));
 }
 
+/** The first and last pages extend beyond the supported dates. */
+function clampRange({ startDate, endDate }: DateRange): DateRange {
+  return { startDate: clampToSupportedDate(startDate), endDate: clampToSupportedDate(endDate) };
+}
+
 export function getMonthTitle(month: DateRange, system: CalendarSystem): ViewTitle {
   const copticMonths = formatRange(month, (date) => listCopticWords(date).slice(1));
   return system === 'gregorian'
     ? { title: formatDate(month.startDate, 'monthYear'), subtitle: copticMonths }
-    : { title: copticMonths, subtitle: formatDateRange(month, 'dayMonthYear') };
+    : { title: copticMonths, subtitle: formatDateRange(clampRange(month), 'dayMonthYear') };
 }
 
-export function getWeekTitle(week: DateRange, today: IsoDate): ViewTitle {
+export function getWeekTitle(pageRange: DateRange, today: IsoDate): ViewTitle {
+  const week = clampRange(pageRange);
   const isInOneMonth = week.endDate.startsWith(week.startDate.slice(0, 7));
   const year = week.endDate.slice(0, 4);
   const copticRange = formatRange(week, listCopticWords);

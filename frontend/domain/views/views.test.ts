@@ -6,6 +6,7 @@ import {
   getPageRangeOfDate,
   MONTH_PAGINGS,
 } from './pages';
+import { splitWords } from './split-words';
 import { getMonthTitle, getWeekTitle } from './titles';
 
 test.each([
@@ -48,4 +49,25 @@ test('the title of a week gives both calendars', () => {
     title: '24 – 30 January',
     subtitle: '16 – 22 Tobe 1743',
   });
+});
+
+test.each([
+  ['1900-01-01', '1 – 6 January'],
+  ['2099-12-31', '27 – 31 December'],
+])('the title of the week of %s names only supported dates', (date, expected) => {
+  const week = getPageRangeOfDate(createWeekPaging(0), date);
+  expect(getWeekTitle(week, '2027-01-30').title).toBe(expected);
+});
+
+test('the subtitle of the last Coptic month ends on the last supported date', () => {
+  const month = getPageRangeOfDate(MONTH_PAGINGS.coptic, '2099-12-31');
+  expect(getMonthTitle(month, 'coptic').subtitle).toMatch(/ – 31 December 2099$/);
+});
+
+test.each([
+  [1, ['Sunday school trip']],
+  [2, ['Sunday', 'school trip']],
+  [5, ['Sunday', 'school', 'trip']],
+])('splitWords with maxSegmentCount %i keeps every word whole', (maxSegmentCount, expected) => {
+  expect(splitWords('Sunday school  trip', maxSegmentCount)).toEqual(expected);
 });
