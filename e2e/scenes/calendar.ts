@@ -16,7 +16,16 @@ export const scenes = [
   { name: 'first-launch', options: { seed: { settings: { isHintDismissed: false } } } },
   { name: 'month', options },
   { name: 'month-six-rows', options, open: (page) => openView(page, '2027-05-02', 'Month') },
-  { name: 'month-coptic', options, open: (page) => tapControl(page, 'Coptic', 'radio') },
+  {
+    name: 'month-busy',
+    options: { seed: BUSY_SEED },
+    open: (page) => openView(page, '2027-01-30', 'Month'),
+  },
+  {
+    name: 'month-coptic',
+    options,
+    open: (page) => page.getByLabel('Coptic', { exact: true }).tap(),
+  },
   {
     name: 'month-nasie',
     options: { seed: { settings: { calendarSystem: 'coptic' } } },
@@ -37,6 +46,7 @@ export const scenes = [
     open: (page) => openView(page, '2027-01-30', 'Week'),
   },
   { name: 'week-holy-week', open: (page) => openView(page, '2027-04-27', 'Week') },
+  { name: 'week-last', open: (page) => openView(page, '2099-12-31', 'Week') },
   { name: 'day', options, open: (page) => openView(page, '2027-01-30', 'Day') },
   { name: 'day-empty', open: (page) => openView(page, '2027-03-19', 'Day') },
   {

@@ -1,8 +1,17 @@
-import type { TextStyle } from 'react-native';
+import type { TextStyle, ViewStyle } from 'react-native';
 
 export const SCREEN_MARGIN = 16;
 export const TOUCH_TARGET = 44;
 export const RADII = { card: 16, button: 14, chip: 20, sheet: 24 } as const;
+
+export const CARD_ROW = {
+  minHeight: 50,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: 12,
+  paddingHorizontal: 14,
+  paddingVertical: 10,
+} as const satisfies ViewStyle;
 
 /** The largest font scale of text inside a control whose width is fixed, such as a tab or a cell. */
 export const COMPACT_FONT_SCALE = 1.3;

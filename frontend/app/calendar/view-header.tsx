@@ -30,7 +30,7 @@ const MODE_OPTIONS = (['month', 'week', 'day'] as const).map((value) => ({
 }));
 
 /** The margins, both buttons and the chevron. */
-const TITLE_SURROUNDINGS_WIDTH = 160;
+const RESERVED_WIDTH = 160;
 /** The average width of a title's characters, as a fraction of its font size. */
 const TITLE_CHARACTER_WIDTH = 0.56;
 
@@ -62,12 +62,11 @@ export function ViewHeader(): ReactNode {
   const { title, subtitle, paging } = useCurrentPage();
   // A long title shrinks instead of wrapping, so the header keeps its height during a swipe.
   const fittingFontSize =
-    (useWindowDimensions().width - TITLE_SURROUNDINGS_WIDTH) /
-    (title.length * TITLE_CHARACTER_WIDTH);
+    (useWindowDimensions().width - RESERVED_WIDTH) / (title.length * TITLE_CHARACTER_WIDTH);
   const fontSize = Math.min(TEXT_VARIANTS.title.fontSize, fittingFontSize);
 
-  function turnPage(step: number): void {
-    goToDate(selectPageDate(paging, paging.getPageIndex(selectedDate) + step, today));
+  function goToAdjacentPage(offset: number): void {
+    goToDate(selectPageDate(paging, paging.getPageIndex(selectedDate) + offset, today));
   }
 
   return (
@@ -77,7 +76,7 @@ export function ViewHeader(): ReactNode {
           aria-label={`${title}, ${subtitle}`}
           accessibilityActions={PAGING_ACTIONS}
           onAccessibilityAction={({ nativeEvent }) =>
-            turnPage(nativeEvent.actionName === 'next' ? 1 : -1)
+            goToAdjacentPage(nativeEvent.actionName === 'next' ? 1 : -1)
           }
           accessibilityHint={t('calendar.openYear')}
           onPress={() => navigation.navigate('Year', { year: getDateParts(selectedDate).year })}

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { HighlightedText } from '@/components/search/highlighted-text';
 import { ResultList } from '@/components/search/result-list';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
+import { DisclosureRow } from '@/components/ui/disclosure-row';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Icon } from '@/components/ui/icon';
-import { Touchable } from '@/components/ui/touchable';
 import { getChurchSearchIndex } from '@/content/church-search-index';
 import { parseDateQuery } from '@/domain/church/date-query';
 import {
@@ -41,22 +40,15 @@ function HitCard({ hit, query }: { hit: ChurchSearchHit; query: string }): React
 
   return (
     <Card style={styles.card}>
-      <Touchable
-        aria-label={`${entry.name}, ${kind}, ${dates}`}
-        onPress={openHit}
-        style={styles.row}
-      >
-        <View style={styles.text}>
-          <AppText variant="section" color={entry.kind === 'fast' ? 'fast' : 'feast'}>
-            {kind}
-          </AppText>
-          <AppText variant="serifLabel">
-            <HighlightedText text={entry.name} query={respellQuery(query, entry.name)} />
-          </AppText>
-          <AppText variant="secondary">{dates}</AppText>
-        </View>
-        <Icon name="chevron-forward" size={18} color="textSecondary" />
-      </Touchable>
+      <DisclosureRow accessibilityLabel={`${entry.name}, ${kind}, ${dates}`} onPress={openHit}>
+        <AppText variant="section" color={entry.kind === 'fast' ? 'fast' : 'feast'}>
+          {kind}
+        </AppText>
+        <AppText variant="serifLabel">
+          <HighlightedText text={entry.name} query={respellQuery(query, entry.name)} />
+        </AppText>
+        <AppText variant="secondary">{dates}</AppText>
+      </DisclosureRow>
     </Card>
   );
 }
@@ -86,14 +78,4 @@ export function ChurchSearchResults({ query }: { query: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { marginTop: 8 },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-  },
-  text: { flex: 1 },
-});
+const styles = StyleSheet.create({ card: { marginTop: 8 } });

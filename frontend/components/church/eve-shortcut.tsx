@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { ScriptureSheet } from '@/components/scripture/scripture-sheet';
 import { Chip } from '@/components/ui/chip';
@@ -7,12 +7,13 @@ import { formatDate } from '@/domain/dates/format';
 import { addDays, type IsoDate } from '@/domain/dates/iso-date';
 import { isEveService, listReadings } from '@/domain/readings/reading-set';
 import { useToday } from '@/hooks/use-device';
+import { useSheet } from '@/hooks/use-sheet';
 import { t } from '@/locales/i18n';
 
 /** Opens what is read on the evening of `date`, which belongs to the next day's set. */
 export function EveShortcut({ date }: { date: IsoDate }): ReactNode {
   const today = useToday();
-  const [isOpen, setIsOpen] = useState(false);
+  const { isOpen, openSheet, closeSheet } = useSheet();
   const readings = listReadings(getReadings(addDays(date, 1)).services.filter(isEveService));
   if (readings.length === 0) return null;
 
@@ -23,10 +24,8 @@ export function EveShortcut({ date }: { date: IsoDate }): ReactNode {
       : t(`readings.eveShortcut.${serviceKey}.otherDay`, { weekday: formatDate(date, 'weekday') });
   return (
     <>
-      <Chip icon="moon-outline" label={label} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <ScriptureSheet readings={readings} initialIndex={0} onClose={() => setIsOpen(false)} />
-      )}
+      <Chip icon="moon-outline" label={label} onPress={openSheet} />
+      {isOpen && <ScriptureSheet readings={readings} initialIndex={0} onClose={closeSheet} />}
     </>
   );
 }

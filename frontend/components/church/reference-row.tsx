@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { Icon } from '@/components/ui/icon';
-import { Touchable } from '@/components/ui/touchable';
+import { DisclosureRow } from '@/components/ui/disclosure-row';
 import type { Reading } from '@/domain/readings/reading-set';
 import { getReadingTitle, listReadingRemarks } from '@/domain/readings/reading-text';
 import { useHasLargeText } from '@/hooks/use-device';
@@ -20,36 +19,22 @@ export function ReferenceRow({ label, reading, onPress }: ReferenceRowProps): Re
   const [translation] = useSetting('translation');
   const title = getReadingTitle(reading, translation);
   const remarks = listReadingRemarks(reading);
+  const labelText = (
+    <AppText variant="secondary" style={styles.label}>
+      {label}
+    </AppText>
+  );
   return (
-    <Touchable
-      aria-label={[label, title, ...remarks].join(', ')}
-      onPress={() => onPress()}
-      style={styles.row}
+    <DisclosureRow
+      accessibilityLabel={[label, title, ...remarks].join(', ')}
+      leading={!hasLargeText && labelText}
+      onPress={onPress}
     >
-      {!hasLargeText && (
-        <AppText variant="secondary" style={styles.label}>
-          {label}
-        </AppText>
-      )}
-      <View style={styles.text}>
-        {hasLargeText && <AppText variant="secondary">{label}</AppText>}
-        <AppText variant="serifLabel">{title}</AppText>
-        {remarks.length > 0 && <AppText variant="secondary">{remarks.join(' · ')}</AppText>}
-      </View>
-      <Icon name="chevron-forward" size={18} color="textSecondary" />
-    </Touchable>
+      {hasLargeText && labelText}
+      <AppText variant="serifLabel">{title}</AppText>
+      {remarks.length > 0 && <AppText variant="secondary">{remarks.join(' · ')}</AppText>}
+    </DisclosureRow>
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    minHeight: 48,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 14,
-    paddingVertical: 8,
-  },
-  label: { minWidth: 64 },
-  text: { flex: 1 },
-});
+const styles = StyleSheet.create({ label: { minWidth: 64 } });

@@ -15,7 +15,7 @@ import { countDaysBetween, type DateRange } from '@/domain/dates/iso-date';
 import { DAY_PAGING } from '@/domain/views/pages';
 import { useOccurrences } from '@/hooks/use-occurrences';
 import { t } from '@/locales/i18n';
-import { SCREEN_MARGIN } from '@/styles/tokens';
+import { CARD_ROW, SCREEN_MARGIN } from '@/styles/tokens';
 
 import { ChurchCard } from './church-card';
 
@@ -67,13 +67,6 @@ export function DayView(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
-  empty: {
-    minHeight: 58,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-  },
+  empty: { ...CARD_ROW, minHeight: 58 },
   emptyText: { flex: 1, fontSize: 15 },
 });

@@ -27,7 +27,9 @@ export function CalendarSystemToggle(): ReactNode {
     />
   ) : (
     <Chip
+      isCompact
       role="checkbox"
+      icon={isCoptic ? 'checkmark-circle' : 'ellipse-outline'}
       label={t('calendar.systems.coptic')}
       isSelected={isCoptic}
       onPress={() => setSystem(isCoptic ? 'gregorian' : 'coptic')}

@@ -129,6 +129,6 @@ const useStyles = createStylesHook((palette) => ({
   },
   feastText: { color: palette.feast },
   dot: { fontFamily: ICON_FONT, fontSize: 7.5, letterSpacing: 1 },
-  fastMarker: { position: 'absolute', top: 2, start: 2 },
-  feastMarker: { position: 'absolute', top: 2, end: 2 },
+  fastMarker: { position: 'absolute', top: 1.5, start: 1.5 },
+  feastMarker: { position: 'absolute', top: 1.5, end: 1.5 },
 }));

@@ -10,9 +10,10 @@ import { t } from '@/locales/i18n';
 import { RADII } from '@/styles/tokens';
 
 const MARKERS = [
-  { icon: 'coptic-cross', color: 'feast', label: t('calendar.hint.feast') },
-  { icon: 'leaf-outline', color: 'fast', label: t('church.fast.fast') },
-  { icon: 'leaf', color: 'fast', label: t('church.fast.strict') },
+  { icon: 'coptic-cross', size: 13, color: 'feast', label: t('calendar.hint.feast') },
+  { icon: 'leaf-outline', size: 13, color: 'fast', label: t('church.fast.fast') },
+  { icon: 'leaf', size: 13, color: 'fast', label: t('church.fast.strict') },
+  { icon: 'ellipse', size: 8, color: 'link', label: t('calendar.hint.event') },
 ] as const;
 
 export function FirstLaunchHint(): ReactNode {
@@ -24,16 +25,12 @@ export function FirstLaunchHint(): ReactNode {
       <View style={styles.text}>
         <AppText variant="smallLabel">{t('calendar.hint.gestures')}</AppText>
         <View style={styles.legend}>
-          {MARKERS.map(({ icon, color, label }) => (
+          {MARKERS.map(({ icon, size, color, label }) => (
             <View key={icon} style={styles.marker}>
-              <Icon name={icon} size={13} color={color} />
+              <Icon name={icon} size={size} color={color} />
               <AppText variant="secondary">{label}</AppText>
             </View>
           ))}
-          <View style={styles.marker}>
-            <Icon name="ellipse" size={8} />
-            <AppText variant="secondary">{t('calendar.hint.event')}</AppText>
-          </View>
         </View>
       </View>
       <IconButton
@@ -54,6 +51,6 @@ const useStyles = createStylesHook((palette) => ({
     backgroundColor: palette.surfaceVariant,
   },
   text: { flex: 1, gap: 2, paddingStart: 14, paddingVertical: 9 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
-  marker: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  marker: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 }));

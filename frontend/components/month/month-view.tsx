@@ -10,7 +10,8 @@ import { useAppStore } from '@/context/runtime';
 import { createStylesHook } from '@/context/theme';
 import { formatWeekday } from '@/domain/dates/format';
 import { listWeekdays } from '@/domain/dates/iso-date';
-import { MONTH_PAGINGS } from '@/domain/views/pages';
+import { buildMonthRows } from '@/domain/views/month-cells';
+import { getPageRangeOfDate, MONTH_PAGINGS, type Paging } from '@/domain/views/pages';
 import { useCardWidth } from '@/hooks/use-card-width';
 import { useFirstWeekday } from '@/hooks/use-device';
 import { useSetting } from '@/hooks/use-setting';
@@ -21,17 +22,30 @@ import { FirstLaunchHint } from './first-launch-hint';
 import { MonthPage } from './month-page';
 import { TodayCard } from './today-card';
 
-/** Six rows at font scale 1. The view scrolls rather than shrink them further. */
-const MIN_GRID_HEIGHT = 6 * 65;
+/** At font scale 1. The view scrolls rather than shrink a row further. */
+const MIN_ROW_HEIGHT = 65;
+/** A shorter month keeps this many rows of height, which `LittleMonthNote` needs. */
+const MIN_ROW_COUNT = 5;
+
+function useMinGridHeight(paging: Paging): number {
+  const firstWeekday = useFirstWeekday();
+  const fontScale = useAppStore('device', (state) => state.fontScale);
+  const rowCount = useAppStore(
+    'view',
+    (state) => buildMonthRows(getPageRangeOfDate(paging, state.selectedDate), firstWeekday).length,
+  );
+  const rowHeight = MIN_ROW_HEIGHT * Math.min(Math.max(fontScale, 1), COMPACT_FONT_SCALE);
+  return Math.max(rowCount, MIN_ROW_COUNT) * rowHeight;
+}
 
 export function MonthView(): ReactNode {
   const styles = useStyles();
   const width = useCardWidth();
   const weekdays = listWeekdays(useFirstWeekday());
   const [system] = useSetting('calendarSystem');
-  const fontScale = useAppStore('device', (state) => state.fontScale);
   const hasUnreadableData = useAppStore('database', (state) => state.unreadableValueCount > 0);
-  const minHeight = MIN_GRID_HEIGHT * Math.min(Math.max(fontScale, 1), COMPACT_FONT_SCALE);
+  const paging = MONTH_PAGINGS[system];
+  const minHeight = useMinGridHeight(paging);
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       {hasUnreadableData && (
@@ -59,7 +73,7 @@ export function MonthView(): ReactNode {
             ))}
           </View>
           <View style={[styles.grow, { minHeight }]}>
-            <DatePager paging={MONTH_PAGINGS[system]} width={width} Page={MonthPage} />
+            <DatePager paging={paging} width={width} Page={MonthPage} />
           </View>
         </View>
       </Card>

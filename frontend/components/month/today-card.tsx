@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
+import { DisclosureRow } from '@/components/ui/disclosure-row';
 import { IconBadge } from '@/components/ui/icon-badge';
-import { Touchable } from '@/components/ui/touchable';
 import { getChurchDay } from '@/domain/church/church-day';
 import {
   describeFast,
@@ -33,33 +32,19 @@ export function TodayCard(): ReactNode {
     .join(' · ');
   return (
     <Card>
-      <Touchable
-        aria-label={`${dateLine}, ${headline}, ${fastLine}`}
+      <DisclosureRow
+        accessibilityLabel={`${dateLine}, ${headline}, ${fastLine}`}
+        leading={!hasLargeText && <IconBadge icon="coptic-cross" size={48} />}
         onPress={() => navigation.navigate('Digest', { date: today })}
-        style={styles.content}
       >
-        {!hasLargeText && <IconBadge icon="coptic-cross" size={48} />}
-        <View style={styles.text}>
-          <AppText variant="secondary">{dateLine}</AppText>
-          <AppText variant="serifLabel" style={styles.headline}>
-            {headline}
-          </AppText>
-          <AppText variant="secondary">{fastLine}</AppText>
-        </View>
-        <Icon name="chevron-forward" size={18} color="textSecondary" />
-      </Touchable>
+        <AppText variant="secondary">{dateLine}</AppText>
+        <AppText variant="serifLabel" style={styles.headline}>
+          {headline}
+        </AppText>
+        <AppText variant="secondary">{fastLine}</AppText>
+      </DisclosureRow>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  content: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 14,
-    paddingVertical: 12,
-  },
-  text: { flex: 1 },
-  headline: { fontSize: 18, lineHeight: 24 },
-});
+const styles = StyleSheet.create({ headline: { fontSize: 18, lineHeight: 24 } });

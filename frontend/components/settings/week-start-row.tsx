@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -7,11 +7,12 @@ import { Sheet } from '@/components/ui/sheet';
 import { formatWeekday } from '@/domain/dates/format';
 import { useFirstWeekday } from '@/hooks/use-device';
 import { useSetting } from '@/hooks/use-setting';
+import { useSheet } from '@/hooks/use-sheet';
 import { t } from '@/locales/i18n';
 
 export function WeekStartRow(): ReactNode {
   const [selectedWeekday, setSelectedWeekday] = useSetting('firstWeekday');
-  const [isOpen, setIsOpen] = useState(false);
+  const { isOpen, openSheet, closeSheet } = useSheet();
   const firstWeekday = useFirstWeekday();
   const title = t('settings.weekStart.title');
   return (
@@ -20,10 +21,10 @@ export function WeekStartRow(): ReactNode {
         icon="calendar-outline"
         title={title}
         value={formatWeekday(firstWeekday, 'weekday')}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
       {isOpen && (
-        <Sheet title={title} onClose={() => setIsOpen(false)}>
+        <Sheet title={title} onClose={closeSheet}>
           <Card>
             {([null, 6, 0, 1] as const).map((weekday) => (
               <OptionRow
@@ -36,7 +37,7 @@ export function WeekStartRow(): ReactNode {
                 isSelected={weekday === selectedWeekday}
                 onPress={() => {
                   setSelectedWeekday(weekday);
-                  setIsOpen(false);
+                  closeSheet();
                 }}
               />
             ))}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook } from '@/context/theme';
-import { RADII, TOUCH_TARGET } from '@/styles/tokens';
+import { COMPACT_FONT_SCALE, RADII, TOUCH_TARGET } from '@/styles/tokens';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
@@ -15,6 +15,8 @@ interface ChipProps {
   isSelected?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
+  /** Limits the font scale, for a chip in a header, a footer or a grid. */
+  isCompact?: boolean;
   disabled?: boolean;
   accessibilityLabel?: string;
 }
@@ -26,6 +28,7 @@ export function Chip({
   isSelected = false,
   icon,
   trailingIcon,
+  isCompact,
   disabled,
   accessibilityLabel = label,
 }: ChipProps): ReactNode {
@@ -42,7 +45,12 @@ export function Chip({
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={15} color={color} />}
-        <AppText variant="smallLabel" color={color} style={styles.label}>
+        <AppText
+          variant="smallLabel"
+          color={color}
+          maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : undefined}
+          style={styles.label}
+        >
           {label}
         </AppText>
         {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}

@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useHasLargeText } from '@/hooks/use-device';
 import type { ColorName } from '@/styles/palettes';
+import { CARD_ROW } from '@/styles/tokens';
 
 import { AppText } from './app-text';
+import { DisclosureIcon } from './disclosure-row';
 import { Icon, type IconName } from './icon';
 import { Touchable } from './touchable';
 
@@ -66,9 +68,7 @@ export function ListRow({
           style={styles.content}
         >
           {content}
-          {!trailing && !isDestructive && (
-            <Icon name="chevron-forward" size={18} color="textSecondary" />
-          )}
+          {!trailing && !isDestructive && <DisclosureIcon />}
         </Touchable>
       ) : (
         <View style={styles.content}>{content}</View>
@@ -80,15 +80,7 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  content: {
-    flex: 1,
-    minHeight: 50,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-  },
+  content: { ...CARD_ROW, flex: 1 },
   text: { flex: 1 },
   value: { maxWidth: '55%', textAlign: 'right' },
   trailing: { paddingEnd: 14 },

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CARD_ROW } from '@/styles/tokens';
+
 import { AppText } from './app-text';
 import { Icon } from './icon';
 import { Touchable } from './touchable';
@@ -28,7 +30,7 @@ export function OptionRow({
       aria-label={subtitle ? `${title}, ${subtitle}` : title}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={styles.row}
+      style={CARD_ROW}
     >
       {leading}
       <View style={styles.text}>
@@ -44,14 +46,4 @@ export function OptionRow({
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    minHeight: 50,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-  },
-  text: { flex: 1 },
-});
+const styles = StyleSheet.create({ text: { flex: 1 } });

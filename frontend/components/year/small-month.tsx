@@ -65,7 +65,7 @@ export function SmallMonth({ startDate }: { startDate: IsoDate }): ReactNode {
 }
 
 const useStyles = createStylesHook((palette) => ({
-  month: { flexGrow: 1, paddingHorizontal: 4, paddingVertical: 6 },
+  month: { flexGrow: 1, padding: 6 },
   name: { paddingStart: 2, paddingBottom: 2, fontSize: 15 },
   row: { flexDirection: 'row' },
   blank: { flex: 1 },

@@ -185,7 +185,7 @@ export const readings = {
   },
   optional: 'Omitted in some editions',
   summaryOnly: 'Summary only',
-  nameOnly: 'Text not bundled',
+  nameOnly: 'Text not included',
   reader: {
     translation: 'Translation',
     translationName: { kjv: 'King James', web: 'World English' },

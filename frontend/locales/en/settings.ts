@@ -8,7 +8,7 @@ export const settings = {
     dark: 'Dark',
     feast: 'Feast',
     feastNote:
-      'White on the Lord’s major feasts, violet in Great Lent and Holy Week, and as Auto on other days.',
+      'White on the Lord’s major feasts, violet in Great Lent and Holy Week. On other days it follows your phone.',
   },
   weekStart: { title: 'Week starts on', device: 'Same as this phone' },
   widgets: 'Widgets',
