@@ -1,4 +1,6 @@
-import { openLink, tapControl } from '../support/app';
+import { expect } from '@playwright/test';
+
+import { getControl, openLink, tapControl } from '../support/app';
 import { openReadings, searchFeasts } from '../support/church';
 
 async function openReading(page, date, name) {
@@ -52,6 +54,7 @@ export const scenes = [
     async open(page) {
       await openLink(page, 'nofri://synaxarium/2026-09-11');
       await tapControl(page, 'Go to Pope Mark V');
+      await expect(getControl(page, 'Pope Mark V', 'heading')).toBeInViewport();
     },
   },
   { name: 'search-empty', open: (page) => searchFeasts(page, '') },

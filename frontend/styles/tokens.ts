@@ -16,6 +16,9 @@ export const CARD_ROW = {
 /** The largest font scale of text inside a control whose width is fixed, such as a tab or a cell. */
 export const COMPACT_FONT_SCALE = 1.3;
 
+/** The largest font scale of a page's heading, beyond which a long word is wider than a line. */
+export const HEADING_FONT_SCALE = 1.5;
+
 export const FONTS = {
   regular: 'Figtree_400Regular',
   medium: 'Figtree_500Medium',

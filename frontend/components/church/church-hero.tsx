@@ -10,7 +10,7 @@ import { getCopticMonth } from '@/domain/church/coptic-months';
 import { getFeast } from '@/domain/church/feasts';
 import { t } from '@/locales/i18n';
 import { applyOpacity } from '@/styles/palettes';
-import { FONTS, RADII } from '@/styles/tokens';
+import { FONTS, HEADING_FONT_SCALE, RADII } from '@/styles/tokens';
 
 import { FAST_ICONS } from './fast-icons';
 
@@ -38,7 +38,12 @@ export function ChurchHero({ churchDay }: { churchDay: ChurchDay }): ReactNode {
         <Text style={styles.bohairic}>{getCopticMonth(churchDay.copticMonth).bohairicName}</Text>
         {` · ${t('church.era')}`}
       </AppText>
-      <AppText role="heading" variant="title" color="onPrimary" maxFontSizeMultiplier={1.5}>
+      <AppText
+        role="heading"
+        variant="title"
+        color="onPrimary"
+        maxFontSizeMultiplier={HEADING_FONT_SCALE}
+      >
         {formatCopticDate(churchDay.gregorian)}
       </AppText>
       <View style={styles.tags}>

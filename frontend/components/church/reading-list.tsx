@@ -12,7 +12,8 @@ import {
   describeService,
   getReadingLabel,
 } from '@/domain/readings/reading-text';
-import { SCREEN_MARGIN } from '@/styles/tokens';
+import { preventNumberBreaks } from '@/domain/views/line-breaks';
+import { HEADING_FONT_SCALE, SCREEN_MARGIN } from '@/styles/tokens';
 
 import { EveShortcut } from './eve-shortcut';
 import { ReferenceRow } from './reference-row';
@@ -30,8 +31,13 @@ export function ReadingList({ date, readingSet }: ReadingListProps): ReactNode {
     <>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.occasion}>
-          <AppText role="heading" variant="heading" color="link">
-            {describeOccasion(readingSet)}
+          <AppText
+            role="heading"
+            variant="heading"
+            color="link"
+            maxFontSizeMultiplier={HEADING_FONT_SCALE}
+          >
+            {preventNumberBreaks(describeOccasion(readingSet))}
           </AppText>
           {missingServices ? <AppText color="textSecondary">{missingServices}</AppText> : null}
           <EveShortcut date={date} />

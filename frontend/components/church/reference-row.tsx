@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { DisclosureRow } from '@/components/ui/disclosure-row';
 import type { Reading } from '@/domain/readings/reading-set';
 import { getReadingTitle, listReadingRemarks } from '@/domain/readings/reading-text';
+import { preventRangeBreaks } from '@/domain/views/line-breaks';
 import { useHasLargeText } from '@/hooks/use-device';
 import { useSetting } from '@/hooks/use-setting';
 
@@ -31,7 +32,7 @@ export function ReferenceRow({ label, reading, onPress }: ReferenceRowProps): Re
       onPress={onPress}
     >
       {hasLargeText && labelText}
-      <AppText variant="serifLabel">{title}</AppText>
+      <AppText variant="serifLabel">{preventRangeBreaks(title)}</AppText>
       {remarks.length > 0 && <AppText variant="secondary">{remarks.join(' · ')}</AppText>}
     </DisclosureRow>
   );

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import type { Saint } from '@/content/synaxarium';
 import { useReaderTextStyle } from '@/hooks/use-reader';
 import { t } from '@/locales/i18n';
+import { HEADING_FONT_SCALE } from '@/styles/tokens';
 
 export function SaintArticle({ saint }: { saint: Saint }): ReactNode {
   const textStyle = useReaderTextStyle();
@@ -15,7 +16,12 @@ export function SaintArticle({ saint }: { saint: Saint }): ReactNode {
         <AppText variant="section" color="feast" style={styles.centered}>
           {[t(`readings.synaxarium.kinds.${kind}`), year].filter(Boolean).join(' · ')}
         </AppText>
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5} style={styles.centered}>
+        <AppText
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={HEADING_FONT_SCALE}
+          style={styles.centered}
+        >
           {name}
         </AppText>
         <AppText color="textSecondary" style={styles.centered}>

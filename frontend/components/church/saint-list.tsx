@@ -56,6 +56,7 @@ export function SaintList({ saints, initialId }: SaintListProps): ReactNode {
           {saints.map(({ id, name }) => (
             <Chip
               key={id}
+              isCompact
               label={name}
               accessibilityLabel={t('readings.synaxarium.goToEntry', { name })}
               onPress={() => scrollToArticle(id, true)}

@@ -51,6 +51,6 @@ const useStyles = createStylesHook((palette) => ({
     backgroundColor: palette.surfaceVariant,
   },
   text: { flex: 1, gap: 2, paddingStart: 14, paddingVertical: 9 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-  marker: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  marker: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 }));

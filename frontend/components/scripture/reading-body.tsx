@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
+import { EmptyState } from '@/components/ui/empty-state';
 import { findSummary, loadPassage } from '@/content/scripture';
 import type { Reading } from '@/domain/readings/reading-set';
 import { hasBundledText } from '@/domain/readings/reading-text';
@@ -36,39 +37,42 @@ function BundledText({ reading }: ReadingBodyProps): ReactNode {
   );
 }
 
-function UnbundledNotice({ reading }: ReadingBodyProps): ReactNode {
+function Summary({ text }: { text: string }): ReactNode {
   const textStyle = useReaderTextStyle();
-  const summary = findSummary(reading.refs);
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={[styles.content, styles.notice]}>
+    <>
       <Banner
         icon="information-circle-outline"
         title={t('readings.unbundled.title')}
-        message={t(
-          summary ? 'readings.unbundled.missingBook' : 'readings.unbundled.missingReference',
-        )}
+        message={t('readings.unbundled.missingBook')}
       />
-      {summary ? (
-        <>
-          <AppText role="heading" variant="section" style={styles.summaryHeading}>
-            {t('readings.unbundled.summary')}
-          </AppText>
-          {/* The interface font, so that the summary does not look like Scripture. */}
-          <AppText selectable style={textStyle}>
-            {summary}
-          </AppText>
-          <AppText variant="secondary">{t('readings.unbundled.summaryNote')}</AppText>
-        </>
-      ) : null}
-    </ScrollView>
+      <AppText role="heading" variant="section" style={styles.summaryHeading}>
+        {t('readings.unbundled.summary')}
+      </AppText>
+      {/* The interface font, so that the summary does not look like Scripture. */}
+      <AppText selectable style={textStyle}>
+        {text}
+      </AppText>
+      <AppText variant="secondary">{t('readings.unbundled.summaryNote')}</AppText>
+    </>
   );
 }
 
 export function ReadingBody({ reading }: ReadingBodyProps): ReactNode {
-  return hasBundledText(reading) ? (
-    <BundledText reading={reading} />
-  ) : (
-    <UnbundledNotice reading={reading} />
+  if (hasBundledText(reading)) return <BundledText reading={reading} />;
+  const summary = findSummary(reading.refs);
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={[styles.content, styles.notice]}>
+      {summary ? (
+        <Summary text={summary} />
+      ) : (
+        <EmptyState
+          icon="book-outline"
+          title={t('readings.unbundled.title')}
+          message={t('readings.unbundled.missingReference')}
+        />
+      )}
+    </ScrollView>
   );
 }
 

@@ -22,14 +22,6 @@ import { ReadingBody } from './reading-body';
 /** In a narrower window the translation chip leaves too little room for a book's name. */
 const MIN_WIDTH_WITH_CHIP = 360;
 
-/** About as many characters as fit beside the controls. */
-const TITLE_LINE_LENGTH = 16;
-
-/** Breaks a long title after the book's name; it would otherwise wrap inside a range of verses. */
-function wrapTitle(title: string): string {
-  return title.length > TITLE_LINE_LENGTH ? title.replace(/ (?=\d+:)/, '\n') : title;
-}
-
 function ControlButtons({
   hasTranslation,
   onPress,
@@ -76,6 +68,7 @@ export function ScriptureSheet({
   const reading = readings[index];
   const title = getReadingTitle(reading, translation);
   const hasTranslation = hasBundledText(reading);
+  const hasResizableText = reading.refs.length > 0;
   useAnnouncement(title);
   useWakeLock();
 
@@ -94,16 +87,18 @@ export function ScriptureSheet({
     <Sheet
       isScrollable={false}
       overline={`${t(`readings.services.${reading.service}`)} · ${getReadingLabel(reading)}`}
-      title={wrapTitle(title)}
+      title={title}
       actions={
-        <ControlButtons
-          hasTranslation={hasTranslation}
-          onPress={() => setAreControlsVisible(!areControlsVisible)}
-        />
+        hasResizableText && (
+          <ControlButtons
+            hasTranslation={hasTranslation}
+            onPress={() => setAreControlsVisible(!areControlsVisible)}
+          />
+        )
       }
       onClose={onClose}
     >
-      {areControlsVisible && <ReaderControls hasTranslation={hasTranslation} />}
+      {hasResizableText && areControlsVisible && <ReaderControls hasTranslation={hasTranslation} />}
       <ReadingBody key={index} reading={reading} />
       <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, 4) }]}>
         <StepBar

@@ -51,5 +51,11 @@ export function Screen({ header, children, footer, isScrollable = true }: Screen
 const useStyles = createStylesHook((palette) => ({
   screen: { flex: 1, backgroundColor: palette.background },
   content: { flexGrow: 1, gap: 12, paddingHorizontal: SCREEN_MARGIN },
-  footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
+  footer: {
+    gap: 8,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 8,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
+  },
 }));

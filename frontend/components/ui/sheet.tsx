@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { createStylesHook } from '@/context/theme';
+import { preventRangeBreaks } from '@/domain/views/line-breaks';
 import { useSheetRegistration } from '@/hooks/use-sheets';
 import { t } from '@/locales/i18n';
 import { applyOpacity } from '@/styles/palettes';
@@ -130,10 +131,11 @@ export function Sheet({
                     ) : null}
                     <AppText
                       role="heading"
+                      aria-label={title}
                       variant="heading"
                       maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                     >
-                      {title}
+                      {preventRangeBreaks(title)}
                     </AppText>
                     {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
                   </View>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { splitWords } from '@/domain/views/split-words';
+import { splitWords } from '@/domain/views/line-breaks';
 import type { ColorName } from '@/styles/palettes';
 import { FONTS } from '@/styles/tokens';
 

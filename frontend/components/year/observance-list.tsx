@@ -6,6 +6,7 @@ import { formatCopticDay } from '@/domain/church/church-text';
 import { listYearObservances, type Observance } from '@/domain/church/observances';
 import { formatDate } from '@/domain/dates/format';
 import { countDaysBetween } from '@/domain/dates/iso-date';
+import { preventNumberBreaks } from '@/domain/views/line-breaks';
 import { formatDateRange } from '@/domain/views/titles';
 import { t } from '@/locales/i18n';
 
@@ -14,11 +15,6 @@ function describeDates({ startDate, endDate }: Observance): string {
   if (count === 1) return `${formatDate(startDate, 'medium')} · ${formatCopticDay(startDate)}`;
   const style = endDate.startsWith(startDate.slice(0, 4)) ? 'dayMonth' : 'dayShortMonthYear';
   return `${formatDateRange({ startDate, endDate }, style)} · ${t('calendar.year.dayCount', { count })}`;
-}
-
-/** Keeps each number on the same line as the word after it: "28 Koiahk", "43 days". */
-function insertNoBreakSpaces(text: string): string {
-  return text.replace(/(\d) (?=\w)/g, '$1\u00A0');
 }
 
 export function ObservanceList({ year }: { year: number }): ReactNode {
@@ -31,7 +27,7 @@ export function ObservanceList({ year }: { year: number }): ReactNode {
           <ObservanceRow
             key={index}
             observance={observance}
-            subtitle={insertNoBreakSpaces(describeDates(observance))}
+            subtitle={preventNumberBreaks(describeDates(observance))}
           />
         ))}
     </Section>

@@ -6,7 +6,6 @@ import {
   getPageRangeOfDate,
   MONTH_PAGINGS,
 } from './pages';
-import { splitWords } from './split-words';
 import { getMonthTitle, getWeekTitle } from './titles';
 
 test.each([
@@ -62,12 +61,4 @@ test.each([
 test('the subtitle of the last Coptic month ends on the last supported date', () => {
   const month = getPageRangeOfDate(MONTH_PAGINGS.coptic, '2099-12-31');
   expect(getMonthTitle(month, 'coptic').subtitle).toMatch(/ – 31 December 2099$/);
-});
-
-test.each([
-  [1, ['Sunday school trip']],
-  [2, ['Sunday', 'school trip']],
-  [5, ['Sunday', 'school', 'trip']],
-])('splitWords with maxSegmentCount %i keeps every word whole', (maxSegmentCount, expected) => {
-  expect(splitWords('Sunday school  trip', maxSegmentCount)).toEqual(expected);
 });

@@ -66,7 +66,7 @@ const about = {
   appName: 'Nofri',
   tagline: 'Coptic Church Calendar',
   version: 'Version {{version}}',
-  meaning: 'The name comes from the Coptic greeting “nofri shai”: happy feast.',
+  meaning: 'The name comes from the Coptic greeting “nofri\u00A0shai”: happy feast.',
   review: {
     title: 'No clergy has reviewed this content',
     message:
@@ -126,11 +126,11 @@ const about = {
     icons: { title: 'Ionicons', text: 'Icons by Ionic, under the MIT licence.' },
     timeZones: {
       title: 'Time zones',
-      text: 'The IANA time zone database, in the public domain. Zone names from Unicode CLDR, © Unicode, Inc., under the Unicode License v3.',
+      text: 'The IANA time zone database, in the public domain. Zone names from Unicode CLDR, ©\u00A0Unicode, Inc., under the Unicode License v3.',
     },
     privacy: {
       title: 'No ads. No tracking.',
-      text: 'Nofri sells no data, and uploads nothing unless you sign in. It then stores your account and the calendars that you sync or share with Google’s Firebase, until you delete them. Your practices are never uploaded.',
+      text: 'Nofri sells no data, and uploads nothing unless you sign in. Your account and the calendars that you sync or share are then kept in Google’s Firebase service until you delete them. Your practices are never uploaded.',
     },
   },
 } as const;
@@ -205,7 +205,7 @@ export const readings = {
     missingBook:
       'It is in the Church’s Old Testament, but in neither of Nofri’s two translations. Read it in the Katameros, or in a Bible with the deuterocanonical books.',
     missingReference:
-      'It does not follow exact verses of the Bible. Read it in the book of the Holy Pascha.',
+      'This reading does not match exact verses of the Bible. Read it in the book of the Holy Pascha.',
     summary: 'Summary · not Scripture',
     summaryNote: 'A model-written summary, not the words read in church.',
   },
@@ -238,7 +238,8 @@ export const readings = {
   search: {
     empty: {
       title: 'Find a feast or a saint',
-      message: 'Search by name, such as St Mina or Easter, or by a Coptic date, such as 29 Kiahk.',
+      message:
+        'Search by name, such as St Mina or Easter, or by a Coptic date, such as 29\u00A0Koiahk.',
     },
     noResults: {
       title: 'No feasts or saints found',
