@@ -179,7 +179,7 @@ describe('Digest', () => {
     const services = await renderApp({ initialLink: 'nofri://digest/2027-04-30' });
     await pressControl('Twelfth Hour, John 19:38–42');
     await openLink(services, 'nofri://digest/2027-01-30');
-    expectHeading('22 Tobe 1743');
+    expect(await screen.findByRole('heading', { name: '22 Tobe 1743' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
   });
 

@@ -99,7 +99,7 @@ function Digest({ date }: { date: IsoDate }): ReactNode {
 }
 
 export function DigestScreen({ route }: ScreenProps<'Digest'>): ReactNode {
-  // A notification can change the date of an open Digest; the key then closes its sheet.
+  // A notification can change the date of an open Digest; the key then resets its scroll offset.
   return <Digest key={route.params.date} date={route.params.date} />;
 }
 
