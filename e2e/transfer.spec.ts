@@ -40,7 +40,7 @@ test('a large import shows its progress', async ({ page }) => {
     );
   });
   await tapControl(page, 'Import 10,000 events');
-  await expect(page.getByText('Your events are in Parish.')).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByText('Your events are in “Parish”.')).toBeVisible({ timeout: 60_000 });
   expect((await page.evaluate(() => window.progressValues)).length).toBeGreaterThan(3);
 });
 

@@ -89,9 +89,10 @@ export const scenes = [
   {
     name: 'import-progress',
     async open(page) {
-      await openPreview(page, 'parish.ics', generateIcsFile(1500));
+      await openPreview(page, 'parish.ics', generateIcsFile(3000));
       await suspendWrites(page, 120);
-      await tapControl(page, 'Import 1,500 events');
+      await tapControl(page, 'Import 3,000 events');
+      await page.locator('[role="progressbar"]:not([aria-valuenow="0"])').waitFor();
     },
   },
   {

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { ChooseFileButton } from '@/components/transfer/choose-file-button';
 import { ImportPreview } from '@/components/transfer/import-preview';
 import { ImportSummary } from '@/components/transfer/import-summary';
-import { ProgressPanel } from '@/components/transfer/progress-panel';
 import { RefusalBanner } from '@/components/transfer/refusal-banner';
 import { ReportList } from '@/components/transfer/report-list';
+import { TransferProgress } from '@/components/transfer/transfer-progress';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { StackHeader } from '@/components/ui/headers';
@@ -36,13 +37,12 @@ function FileImport({ file }: { file: CalendarFile }): ReactNode {
   );
   if (form.fraction !== null) {
     return (
-      <Screen header={header}>
-        <ProgressPanel
-          title={t('transfer.import.saving')}
-          message={t('transfer.keepOpen')}
-          fraction={form.fraction}
-        />
-      </Screen>
+      <TransferProgress
+        header={header}
+        title={t('transfer.import.saving')}
+        message={t('transfer.keepOpen')}
+        fraction={form.fraction}
+      />
     );
   }
   if (!form.result) return <ImportPreview header={header} file={file} form={form} />;
@@ -72,12 +72,11 @@ export function ImportScreen(): ReactNode {
 
   if (state.status === 'reading') {
     return (
-      <Screen header={header}>
-        <ProgressPanel
-          {...t('transfer.reading', { returnObjects: true })}
-          fraction={state.fraction}
-        />
-      </Screen>
+      <TransferProgress
+        header={header}
+        {...t('transfer.reading', { returnObjects: true })}
+        fraction={state.fraction}
+      />
     );
   }
   if (state.status === 'ready') {
@@ -102,14 +101,7 @@ export function ImportScreen(): ReactNode {
   return (
     <Screen
       header={header}
-      footer={
-        <Button
-          icon="document-outline"
-          label={t('transfer.chooseFile')}
-          isBusy={state.status === 'picking'}
-          onPress={pickFile}
-        />
-      }
+      footer={<ChooseFileButton isBusy={state.status === 'picking'} onPress={pickFile} />}
     >
       {state.status === 'failed' ? (
         <RefusalBanner error={state.error} />

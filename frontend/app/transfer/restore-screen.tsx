@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 
 import { BackupContents } from '@/components/transfer/backup-contents';
-import { ProgressPanel } from '@/components/transfer/progress-panel';
+import { ChooseFileButton } from '@/components/transfer/choose-file-button';
 import { RefusalBanner } from '@/components/transfer/refusal-banner';
+import { TransferProgress } from '@/components/transfer/transfer-progress';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -51,13 +52,12 @@ function BackupRestore({ backup, isSnapshot }: { backup: Backup; isSnapshot: boo
   const { startRestore, fraction, hasFailed, completedPlan } = useRestore(backup, isSnapshot);
   if (fraction !== null) {
     return (
-      <Screen header={header}>
-        <ProgressPanel
-          title={t('transfer.restore.saving')}
-          message={t('transfer.keepOpen')}
-          fraction={fraction}
-        />
-      </Screen>
+      <TransferProgress
+        header={header}
+        title={t('transfer.restore.saving')}
+        message={t('transfer.keepOpen')}
+        fraction={fraction}
+      />
     );
   }
   if (completedPlan) return <RestoreSummary plan={completedPlan} />;
@@ -89,9 +89,11 @@ export function RestoreScreen({ route }: ScreenProps<'Restore'>): ReactNode {
   if (state.status === 'reading' || (isSnapshot && state.status === 'idle')) {
     const fraction = state.status === 'reading' ? state.fraction : 0;
     return (
-      <Screen header={header}>
-        <ProgressPanel {...t('transfer.reading', { returnObjects: true })} fraction={fraction} />
-      </Screen>
+      <TransferProgress
+        header={header}
+        {...t('transfer.reading', { returnObjects: true })}
+        fraction={fraction}
+      />
     );
   }
   return (
@@ -101,12 +103,7 @@ export function RestoreScreen({ route }: ScreenProps<'Restore'>): ReactNode {
         isSnapshot ? (
           <Button label={t('common.retry')} onPress={openSnapshot} />
         ) : (
-          <Button
-            icon="document-outline"
-            label={t('transfer.chooseFile')}
-            isBusy={state.status === 'picking'}
-            onPress={pickFile}
-          />
+          <ChooseFileButton isBusy={state.status === 'picking'} onPress={pickFile} />
         )
       }
     >

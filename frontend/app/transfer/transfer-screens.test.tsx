@@ -50,7 +50,7 @@ describe('import', () => {
     expect(services.storage.writtenKeys).toEqual([]);
 
     await pressControl('Import 3 events');
-    expect(screen.getByText('Your events are in School.')).toBeOnTheScreen();
+    expect(screen.getByText('Your events are in “School”.')).toBeOnTheScreen();
     expect(screen.getByText(/It repeats more than once a day/)).toBeOnTheScreen();
   });
 
@@ -124,7 +124,7 @@ describe('export', () => {
 
   test('reports a file that could not be written', async () => {
     await exportPersonalCalendar({ shouldFail: true });
-    expect(screen.getByText(/^The file couldn’t be made/)).toBeOnTheScreen();
+    expect(screen.getByText(/^The file couldn’t be created/)).toBeOnTheScreen();
   });
 });
 
@@ -168,7 +168,7 @@ describe('backup', () => {
     await pressControl(/^Restore from a file/);
     services.storage.writtenKeys = [];
     await chooseFile(services, 'backup.json', '{"format":"nofri-backup","version":2}');
-    expect(screen.getByText('This backup is from a newer Nofri')).toBeOnTheScreen();
+    expect(screen.getByText('This backup needs a newer version of Nofri')).toBeOnTheScreen();
     expect(services.storage.writtenKeys).toEqual([]);
   });
 });
@@ -181,7 +181,7 @@ describe('a fresh install that finds a snapshot', () => {
   });
 
   test('restores it after showing what it holds', async () => {
-    await pressControl('See what it holds');
+    await pressControl('See what’s in it');
     expect(screen.getByText('1 event')).toBeOnTheScreen();
     await pressControl('Restore');
     expect(screen.getByText('1 event was added or updated.')).toBeOnTheScreen();

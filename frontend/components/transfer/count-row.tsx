@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { AppText } from '@/components/ui/app-text';
 import type { IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { t } from '@/locales/i18n';
@@ -24,7 +25,7 @@ export function CountRow({
       icon={ICONS[outcome]}
       iconColor={outcome === 'unsaved' ? 'error' : undefined}
       title={t(`transfer.import.summary.${outcome}`)}
-      value={t('transfer.count', { count })}
+      trailing={<AppText color="textSecondary">{t('transfer.count', { count })}</AppText>}
     />
   );
 }

@@ -26,7 +26,7 @@ function NewCalendarSection({ control }: { control: ImportForm['newCalendarContr
       <NameField
         control={control}
         name="name"
-        icon="pencil-outline"
+        icon="albums-outline"
         label={t('calendars.form.name')}
         limit={LIMITS.calendarNameLength}
       />

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -11,6 +11,7 @@ import { Toggle } from '@/components/ui/toggle';
 import { useAppStore } from '@/context/runtime';
 import { planImport } from '@/domain/ics/import-plan';
 import type { ImportForm } from '@/hooks/use-import-form';
+import { useSheet } from '@/hooks/use-sheet';
 import { t } from '@/locales/i18n';
 import type { CalendarFile } from '@/stores/transfer/import-calendar';
 
@@ -25,21 +26,17 @@ interface ImportPreviewProps {
 }
 
 function SkippedEventsRow({ file }: { file: CalendarFile }): ReactNode {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { isOpen, openSheet, closeSheet } = useSheet();
   return (
     <>
       <ListRow
         icon="alert-circle-outline"
         iconColor="feast"
         title={t('transfer.import.skippedCount', { count: file.skippedEvents.length })}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={openSheet}
       />
-      {isSheetOpen && (
-        <Sheet
-          isScrollable={false}
-          title={t('transfer.import.skippedTitle')}
-          onClose={() => setIsSheetOpen(false)}
-        >
+      {isOpen && (
+        <Sheet isScrollable={false} title={t('transfer.import.skippedTitle')} onClose={closeSheet}>
           <ReportList file={{ ...file, adjustedEvents: [] }} />
         </Sheet>
       )}
@@ -85,7 +82,7 @@ export function ImportPreview({ header, file, form }: ImportPreviewProps): React
           <ListRow
             icon="copy-outline"
             title={t('transfer.import.copies.label')}
-            subtitle={t('transfer.import.copies.title', { count: otherCalendarCount })}
+            subtitle={t('transfer.import.copies.message', { count: otherCalendarCount })}
             trailing={
               <Toggle
                 label={t('transfer.import.copies.label')}

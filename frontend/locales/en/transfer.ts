@@ -7,7 +7,7 @@ export const transfer = {
   chooseFile: 'Choose a file',
   chooseAnotherFile: 'Choose another file',
   reading: { title: 'Reading the file', message: 'Nothing changes until you confirm.' },
-  keepOpen: 'Keep Nofri open until this has finished.',
+  keepOpen: 'Keep Nofri open until it’s done.',
   unreadableFile: {
     title: 'That file couldn’t be opened',
     message:
@@ -24,10 +24,16 @@ export const transfer = {
       title: 'Where to find the file',
       google: {
         name: 'Google Calendar',
-        steps: 'On a computer: Settings, Import & export, Export. Then unpack the zip.',
+        steps: 'On a computer: Settings › Import & export › Export. Then unpack the zip.',
       },
-      apple: { name: 'Apple Calendar', steps: 'On a Mac: select the calendar, then File, Export.' },
-      outlook: { name: 'Outlook', steps: 'On a computer: File, Save Calendar, with full details.' },
+      apple: {
+        name: 'Apple Calendar',
+        steps: 'On a Mac: select the calendar, then File › Export.',
+      },
+      outlook: {
+        name: 'Outlook',
+        steps: 'On a computer: File › Save Calendar, with full details.',
+      },
     },
     refusal: {
       zipArchive: {
@@ -50,7 +56,7 @@ export const transfer = {
     },
     truncated: {
       title: 'This file is incomplete',
-      message: 'Its end is missing, so some events may be too. Export it again to import the rest.',
+      message: 'Some events may be missing. Export it again to import the rest.',
     },
     skippedCount_one: '{{count, number}} more can’t be imported',
     skippedCount_other: '{{count, number}} more can’t be imported',
@@ -60,8 +66,8 @@ export const transfer = {
     sharedCalendar: 'Every member will see these events',
     hiddenCalendar: 'Hidden',
     copies: {
-      title_one: '{{count, number}} is already in another calendar',
-      title_other: '{{count, number}} are already in another calendar',
+      message_one: '{{count, number}} event is already in another calendar',
+      message_other: '{{count, number}} events are already in another calendar',
       label: 'Add copies here too',
     },
     confirm_zero: 'Nothing new to import',
@@ -70,15 +76,15 @@ export const transfer = {
     saving: 'Importing your events',
     summary: {
       title: 'Import finished',
-      message: 'Your events are in {{calendar}}.',
+      message: 'Your events are in “{{calendar}}”.',
       hiddenMessage:
-        'Your events are in {{calendar}}, which is hidden. Show it from the Calendars tab.',
+        'Your events are in “{{calendar}}”, which is hidden. Show it from the Calendars tab.',
       failedTitle: 'The import stopped',
       failedMessage:
         'Saved {{savedCount, number}} of {{totalCount, number}}. Free some space on this phone, then import the rest.',
       retry: 'Import the rest',
       emptyTitle: 'No events to import',
-      emptyMessage: 'That file has no events that Nofri can import.',
+      emptyMessage: 'Check that you exported the right calendar and dates.',
       added: 'Added',
       updated: 'Updated from the file',
       unchanged: 'Already in Nofri',
@@ -98,7 +104,7 @@ export const transfer = {
       endBeforeStart: 'It ended before it started, so it now ends at its start.',
       notesShortened: 'Its notes were shortened to {{notesLimit, number}} characters.',
       remindersDropped:
-        'A reminder was left out. Nofri keeps up to five, from four weeks before the start.',
+        'A reminder was left out. An event can have five, up to four weeks before it starts.',
       unknownZone: 'Its time zone is unknown, so this phone’s was used.',
       unreadableText: 'Some of its text is damaged in the file, or isn’t saved as UTF-8.',
     },
@@ -107,7 +113,7 @@ export const transfer = {
     calendar: 'Export as a file',
     preparing: 'Preparing the file',
     emptyCalendar: 'This calendar has no events to export.',
-    failed: 'The file couldn’t be made. Free some space on this phone and try again.',
+    failed: 'The file couldn’t be created. Free some space on this phone and try again.',
     year: 'Export the feasts and fasts of {{year}}',
     yearName: 'Coptic feasts and fasts {{year}}',
     defaultFileName: 'Calendar',
@@ -143,13 +149,13 @@ export const transfer = {
     freshInstall: {
       title: 'Bring back your calendars?',
       message:
-        'Nofri found a copy from your phone’s backup. It makes no new copy until you restore or discard this one.',
+        'Your phone’s backup has a copy. Automatic copies are paused until you restore or discard it.',
     },
     unreadableData: {
       title: 'An earlier copy may have what is missing',
-      message: 'Nofri makes no new copy until you restore or discard this one.',
+      message: 'Automatic copies are paused until you restore or discard it.',
     },
-    review: 'See what it holds',
+    review: 'See what’s in it',
     decline: {
       title: 'Discard this copy?',
       message: 'Events that are only in the copy will be lost.',
@@ -161,7 +167,7 @@ export const transfer = {
     intro: {
       title: 'Restore from a backup',
       message:
-        'Choose a file that you saved from Nofri. You’ll see what it holds before anything changes.',
+        'Choose a file that you saved from Nofri. You’ll see what’s in it before anything changes.',
     },
     refusal: {
       notBackup: {
@@ -170,18 +176,19 @@ export const transfer = {
           'A backup’s name starts with “Nofri backup”. To add an .ics file, use the Calendars tab.',
       },
       newerVersion: {
-        title: 'This backup is from a newer Nofri',
+        title: 'This backup needs a newer version of Nofri',
         message: 'Nothing was changed. Update Nofri, then restore it.',
       },
       damaged: {
         title: 'This backup is damaged',
         message:
-          'Nothing was changed. Save a new backup on the other phone, or choose an earlier one.',
+          'Nothing was changed. Choose an earlier backup, or save a new one on the phone it came from.',
       },
     },
     savedOn: 'Saved on {{date}}',
-    mergeNote: 'Nothing on this phone is deleted. Where both have an item, the later edit is kept.',
-    contents: 'What it holds',
+    mergeNote:
+      'Nothing on this phone is deleted. If an item is in both, the newer version is kept.',
+    contents: 'In this backup',
     settings: 'Settings',
     practices: 'Practices and their history',
     confirm: 'Restore',
@@ -197,7 +204,7 @@ export const transfer = {
       message_other: '{{count, number}} events were added or updated.',
     },
     uploaded: {
-      title: '{{name}} was left as it is',
+      title: '“{{name}}” was left as it is',
       message: 'It now syncs with your account, so the backup’s events weren’t added to it.',
     },
   },
