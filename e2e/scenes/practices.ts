@@ -1,4 +1,5 @@
 import { buildPractice, buildRoutineSeed } from '../../dev/sample-data/practices';
+import { tapControls } from '../support/account';
 import { getControl, tapControl } from '../support/app';
 
 const routine = buildRoutineSeed('2027-01-30');
@@ -18,11 +19,10 @@ const longOptions = {
 
 /** Opens the Practices tab, then taps the buttons named `buttonNames`. */
 async function openPractices(page, ...buttonNames) {
-  await tapControl(page, 'Practices', 'tab');
-  for (const name of buttonNames) await tapControl(page, name);
+  await tapControls(page, 'Practices', ...buttonNames);
 }
 
-async function turnOnDigest(page, notificationState) {
+async function enableDigest(page, notificationState) {
   await page.evaluate(
     (state) => void Object.assign(window.previewServices.notifications, state),
     notificationState,
@@ -104,14 +104,14 @@ export const scenes = [
   {
     name: 'digest-denied',
     async open(page) {
-      await turnOnDigest(page, { promptResult: 'denied' });
+      await enableDigest(page, { promptResult: 'denied' });
       await getControl(page, 'Open system settings').scrollIntoViewIfNeeded();
     },
   },
   {
     name: 'digest-failed',
     async open(page) {
-      await turnOnDigest(page, { shouldFailScheduling: true });
+      await enableDigest(page, { shouldFailScheduling: true });
       await getControl(page, 'Try again').first().scrollIntoViewIfNeeded();
     },
   },

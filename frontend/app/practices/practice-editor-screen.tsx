@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
+import { ActionRow } from '@/components/editor/action-row';
 import { PracticeFields } from '@/components/practices/practice-fields';
 import { Card } from '@/components/ui/card';
 import { FormHeader } from '@/components/ui/headers';
-import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { useStores } from '@/context/runtime';
 import {
@@ -61,10 +61,11 @@ export function PracticeEditorScreen({ route }: ScreenProps<'PracticeEditor'>): 
       <PracticeFields form={form} isNew={!practiceId} />
       {practice && (
         <Card>
-          <ListRow
-            isDestructive
+          <ActionRow
             icon="trash-outline"
-            title={t('practices.form.delete')}
+            color="error"
+            label={t('practices.form.delete')}
+            disabled={isSubmitting}
             onPress={() => confirmDeletion(practice)}
           />
         </Card>

@@ -65,9 +65,12 @@ function PracticeOverview({ practices }: { practices: readonly Practice[] }): Re
 export function PracticesScreen(): ReactNode {
   const navigation = useNavigation();
   const practices = useAppStore('practices', (state) => state.practices);
+  const hasPractices = practices.length > 0;
   const addPractice = (): void => navigation.navigate('PracticeEditor', {});
   return (
     <Screen
+      // Resets the scroll offset, which would otherwise hide the first practice.
+      key={hasPractices ? 'overview' : 'empty'}
       header={
         <TabHeader
           title={t('practices.title')}
@@ -79,7 +82,7 @@ export function PracticesScreen(): ReactNode {
         />
       }
     >
-      {practices.length > 0 ? (
+      {hasPractices ? (
         <PracticeOverview practices={practices} />
       ) : (
         <>

@@ -28,6 +28,6 @@ export function ChartLegend(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 4, paddingTop: 8 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 4, paddingTop: 8 },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

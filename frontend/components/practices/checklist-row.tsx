@@ -25,7 +25,7 @@ export function ChecklistRow({
 }: ChecklistItem & { date: IsoDate }): ReactNode {
   const navigation = useNavigation();
   const is24HourClock = useIs24HourClock();
-  const separator = useHasLargeText() ? '\n' : ' · ';
+  const hasLargeText = useHasLargeText();
   const setPracticeDone = useSetPracticeDone();
   const { showSaveError } = useOverlay();
   const { id: practiceId, name, type, reminderTime } = practice;
@@ -35,6 +35,14 @@ export function ChecklistRow({
     reminderTime && formatTime(reminderTime, is24HourClock),
   ];
   const readerLabel = t(type === 'bible' ? 'practices.read' : 'practices.pray');
+  const readerChip = type !== 'prayer' && (
+    <Chip
+      label={readerLabel}
+      accessibilityLabel={`${readerLabel}, ${name}`}
+      isSelected={!isDone}
+      onPress={() => navigation.navigate('PracticeReader', { practiceId, date })}
+    />
+  );
 
   return (
     <View style={styles.row}>
@@ -54,19 +62,11 @@ export function ChecklistRow({
       <View style={styles.details}>
         <ListRow
           title={name}
-          subtitle={details.filter(Boolean).join(separator)}
+          subtitle={details.filter(Boolean).join(hasLargeText ? '\n' : ' · ')}
           onPress={() => navigation.navigate('PracticeEditor', { practiceId })}
-          trailing={
-            type !== 'prayer' && (
-              <Chip
-                label={readerLabel}
-                accessibilityLabel={`${readerLabel}, ${name}`}
-                isSelected={!isDone}
-                onPress={() => navigation.navigate('PracticeReader', { practiceId, date })}
-              />
-            )
-          }
+          trailing={!hasLargeText && readerChip}
         />
+        {hasLargeText && readerChip && <View style={styles.chipRow}>{readerChip}</View>}
       </View>
     </View>
   );
@@ -83,4 +83,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   details: { flex: 1 },
+  chipRow: { flexDirection: 'row', marginTop: -6, paddingHorizontal: 14, paddingBottom: 10 },
 });

@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    rowGap: 6,
   },
   streak: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   hint: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingVertical: 10 },

@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
@@ -11,6 +11,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { AGPEYA_HOURS, type AgpeyaHour } from '@/domain/practices/agpeya-hours';
 import { PRACTICE_TYPES } from '@/domain/practices/practice';
 import type { PracticeKind } from '@/domain/practices/practice-defaults';
+import { useSheet } from '@/hooks/use-sheet';
 import { t } from '@/locales/i18n';
 
 interface HourRowProps {
@@ -19,17 +20,12 @@ interface HourRowProps {
 }
 
 function HourRow({ value, onChange }: HourRowProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
+  const { isOpen, openSheet, closeSheet } = useSheet();
   const title = t('practices.form.hour');
-
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
 
   function selectHour(hour: AgpeyaHour): void {
     onChange(hour);
-    setIsOpen(false);
+    closeSheet();
   }
 
   return (
@@ -41,7 +37,7 @@ function HourRow({ value, onChange }: HourRowProps): ReactNode {
         onPress={openSheet}
       />
       {isOpen && (
-        <Sheet title={title} onClose={() => setIsOpen(false)}>
+        <Sheet title={title} onClose={closeSheet}>
           <Card>
             {AGPEYA_HOURS.map((hour) => (
               <OptionRow
@@ -72,7 +68,7 @@ export function KindSection({ type, agpeyaHour, onChange }: KindSectionProps): R
 
   return (
     <Section title={t('practices.form.type')}>
-      <View style={styles.types}>
+      <View style={styles.typeSelector}>
         <SegmentedControl
           label={t('practices.form.type')}
           options={PRACTICE_TYPES.map((value) => ({ value, label: t(`practices.types.${value}`) }))}
@@ -88,4 +84,6 @@ export function KindSection({ type, agpeyaHour, onChange }: KindSectionProps): R
   );
 }
 
-const styles = StyleSheet.create({ types: { gap: 6, paddingHorizontal: 14, paddingVertical: 11 } });
+const styles = StyleSheet.create({
+  typeSelector: { gap: 6, paddingHorizontal: 14, paddingVertical: 11 },
+});

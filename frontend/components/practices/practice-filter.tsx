@@ -1,10 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { OptionRow } from '@/components/ui/option-row';
 import { Sheet } from '@/components/ui/sheet';
 import type { Practice } from '@/domain/practices/practice';
+import { useSheet } from '@/hooks/use-sheet';
 import { t } from '@/locales/i18n';
 
 interface PracticeFilterProps {
@@ -23,7 +24,7 @@ export function PracticeFilter({
   selectedPractice,
   onSelect,
 }: PracticeFilterProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
+  const { isOpen, openSheet, closeSheet } = useSheet();
   const title = t('practices.chart.filter');
   const label = getFilterName(selectedPractice);
   return (
@@ -32,10 +33,10 @@ export function PracticeFilter({
         label={label}
         accessibilityLabel={`${title}, ${label}`}
         trailingIcon="chevron-down"
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
       {isOpen && (
-        <Sheet title={title} onClose={() => setIsOpen(false)}>
+        <Sheet title={title} onClose={closeSheet}>
           <Card>
             {[undefined, ...practices].map((practice) => (
               <OptionRow
@@ -44,7 +45,7 @@ export function PracticeFilter({
                 isSelected={practice === selectedPractice}
                 onPress={() => {
                   onSelect(practice?.id);
-                  setIsOpen(false);
+                  closeSheet();
                 }}
               />
             ))}
