@@ -138,7 +138,7 @@ test('an all-day event stores dates without a zone, and its reminder names 9:00'
 test('changing the time zone keeps the wall time and shows the local one', async () => {
   const services = await openEditor();
   await pressControl('Time zone, New York');
-  await typeText('Search cities or countries', 'egypt');
+  await typeText('City or country', 'egypt');
   await pressControl('Cairo, Egypt · GMT+2', 'radio');
   expect(screen.getByText('Starts Wed 3 Mar at 3:00 am where you are.')).toBeOnTheScreen();
   expect(await saveAndReadEvent(services)).toMatchObject({

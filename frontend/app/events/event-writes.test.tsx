@@ -218,7 +218,7 @@ describe('when a second editor changes the open series', () => {
 
   test('the draft of a removed series is saved as a new event', async () => {
     const services = await deleteBehindDraft('All events');
-    expect(screen.getByText('This event was removed while you had it open')).toBeOnTheScreen();
+    expect(screen.getByText('This event has just been removed')).toBeOnTheScreen();
     await pressControl('Save');
     expect(await describeMarch(services)).toBe('17 Doctor, 24 Doctor, 31 Doctor');
   });

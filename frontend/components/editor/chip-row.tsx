@@ -5,15 +5,18 @@ import { Icon, type IconName } from '@/components/ui/icon';
 
 interface ChipRowProps {
   icon: IconName;
+  /** A control that stays at the end of the first line. */
+  trailing?: ReactNode;
   children: ReactNode;
 }
 
 /** A row of a `Card` whose chips wrap beside an icon. */
-export function ChipRow({ icon, children }: ChipRowProps): ReactNode {
+export function ChipRow({ icon, trailing, children }: ChipRowProps): ReactNode {
   return (
     <View style={styles.row}>
       <Icon name={icon} style={styles.icon} />
       <View style={styles.chips}>{children}</View>
+      {trailing}
     </View>
   );
 }

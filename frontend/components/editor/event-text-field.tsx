@@ -14,12 +14,12 @@ const PARAGRAPH_PROPS = {
 } as const;
 
 const TEXT_FIELDS = {
-  title: { max: LIMITS.eventTitleLength, props: { ...PARAGRAPH_PROPS, variant: 'heading' } },
+  title: { maxLength: LIMITS.eventTitleLength, props: { ...PARAGRAPH_PROPS, variant: 'heading' } },
   location: {
-    max: LIMITS.eventLocationLength,
+    maxLength: LIMITS.eventLocationLength,
     props: { ...PARAGRAPH_PROPS, icon: 'location-outline' },
   },
-  notes: { max: LIMITS.eventNotesLength, props: { icon: 'document-text-outline' } },
+  notes: { maxLength: LIMITS.eventNotesLength, props: { icon: 'document-text-outline' } },
 } as const;
 
 type TextFieldName = keyof typeof TEXT_FIELDS;
@@ -34,7 +34,7 @@ export function EventTextField({ name, autoFocus }: EventTextFieldProps): ReactN
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController<EventContent, TextFieldName>({ name });
-  const { max, props } = TEXT_FIELDS[name];
+  const { maxLength, props } = TEXT_FIELDS[name];
   const text = value ?? '';
 
   function changeText(typedText: string): void {
@@ -45,7 +45,7 @@ export function EventTextField({ name, autoFocus }: EventTextFieldProps): ReactN
   function describeError(code?: string): string {
     return code === 'required'
       ? t('events.titleRequired')
-      : t('events.tooLong', { max, excess: text.length - max });
+      : t('events.tooLong', { max: maxLength, excess: text.length - maxLength });
   }
 
   return (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 
-/** States in words what the inputs of a sheet amount to. */
+/** A text description of the value that a sheet's inputs produce. */
 export function FormSummary({ text, note }: { text: string; note?: string | null }): ReactNode {
   return (
     <View style={styles.summary}>

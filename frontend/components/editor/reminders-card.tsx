@@ -2,7 +2,7 @@ import type { EventContent } from '@nofri/contracts/event';
 import { LIMITS } from '@nofri/contracts/limits';
 import type { ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { NotificationBanner } from '@/components/reminders/notification-banner';
 import { AppText } from '@/components/ui/app-text';
@@ -27,6 +27,7 @@ function RemindersField(): ReactNode {
   const format = { allDay, uses24HourClock: useIs24HourClock() };
   const requestPermission = useRequestNotificationPermission();
   const { isOpen, openSheet, closeSheet } = useSheet();
+  const isLimitReached = reminders.length >= LIMITS.reminderCount;
 
   function addReminder(minutes: number): void {
     closeSheet();
@@ -36,7 +37,20 @@ function RemindersField(): ReactNode {
 
   return (
     <>
-      <ChipRow icon="notifications-outline">
+      <ChipRow
+        icon="notifications-outline"
+        trailing={
+          !isLimitReached && (
+            <Button
+              isCompact
+              variant="text"
+              label={t('common.add')}
+              accessibilityLabel={t('events.reminders.add')}
+              onPress={openSheet}
+            />
+          )
+        }
+      >
         {reminders.length === 0 && <AppText>{t('events.reminders.label')}</AppText>}
         {reminders.map((minutes) => (
           <Chip
@@ -49,17 +63,7 @@ function RemindersField(): ReactNode {
             onPress={() => onChange(reminders.filter((other) => other !== minutes))}
           />
         ))}
-        {reminders.length < LIMITS.reminderCount ? (
-          <View style={styles.add}>
-            <Button
-              isCompact
-              variant="text"
-              label={t('common.add')}
-              accessibilityLabel={t('events.reminders.add')}
-              onPress={openSheet}
-            />
-          </View>
-        ) : (
+        {isLimitReached && (
           <AppText variant="secondary" style={styles.limit}>
             {t('events.reminders.limit', { max: LIMITS.reminderCount })}
           </AppText>
@@ -90,6 +94,5 @@ export function RemindersCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  add: { marginStart: 'auto' },
   limit: { width: '100%', paddingTop: 2, paddingBottom: 8 },
 });

@@ -24,7 +24,7 @@ export function RepeatEndingSection({
 }: RepeatEndingSectionProps): ReactNode {
   return (
     <Section title={t('events.repeat.ends')}>
-      <View style={styles.types}>
+      <View style={styles.typeSelector}>
         <SegmentedControl
           label={t('events.repeat.ends')}
           options={ENDING_TYPES.map((value) => ({
@@ -57,4 +57,4 @@ export function RepeatEndingSection({
   );
 }
 
-const styles = StyleSheet.create({ types: { paddingHorizontal: 9, paddingVertical: 6 } });
+const styles = StyleSheet.create({ typeSelector: { paddingHorizontal: 9, paddingVertical: 6 } });

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ResultList } from '@/components/search/result-list';
@@ -7,6 +7,7 @@ import { SearchField } from '@/components/search/search-field';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { t } from '@/locales/i18n';
+import { createStylesHook } from '@/context/theme';
 import { SCREEN_MARGIN } from '@/styles/tokens';
 
 interface SearchSheetProps<Item> {
@@ -32,6 +33,7 @@ export function SearchSheet<Item>({
   hasDoneButton,
   ...sheetProps
 }: SearchSheetProps<Item>): ReactNode {
+  const styles = useStyles();
   const [query, setQuery] = useState('');
   const items = findItems(query);
   const marginBottom = useSafeAreaInsets().bottom;
@@ -56,7 +58,12 @@ export function SearchSheet<Item>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((palette) => ({
   search: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 6 },
-  footer: { padding: SCREEN_MARGIN, paddingTop: 8 },
-});
+  footer: {
+    padding: SCREEN_MARGIN,
+    paddingTop: 8,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
+  },
+}));

@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { useAppStore } from '@/context/runtime';
 import { describeGroupDate, getHitGroup } from '@/domain/views/search-groups';
 import type { SearchHit } from '@/domain/events/search-events';
-import { useToday } from '@/hooks/use-device';
+import { useHasLargeText, useToday } from '@/hooks/use-device';
 import { t } from '@/locales/i18n';
 
 import { ResultList } from './result-list';
@@ -47,6 +47,7 @@ function NoResults({ hiddenNote }: { hiddenNote: string | null }): ReactNode {
 
 export function EventSearchResults({ hits, query }: EventSearchResultsProps): ReactNode {
   const today = useToday();
+  const dateSeparator = useHasLargeText() ? '\n' : ' · ';
   const hiddenNote = useHiddenCalendarsNote();
 
   function renderHit(hit: SearchHit, index: number): ReactNode {
@@ -60,7 +61,7 @@ export function EventSearchResults({ hits, query }: EventSearchResultsProps): Re
         )}
         {isFirst && (
           <AppText role="heading" variant="section" style={styles.dateHeading}>
-            {describeGroupDate(date, today)}
+            {describeGroupDate(date, today).replace(' · ', dateSeparator)}
           </AppText>
         )}
         <SearchHitRow hit={hit} query={query} date={date} isFirst={isFirst} isLast={isLast} />

@@ -10,7 +10,7 @@ import type { HitGroup } from '@/domain/views/search-groups';
 import { getMatchedField, getSearchExcerpt, type SearchHit } from '@/domain/events/search-events';
 import { describeOccurrenceTime } from '@/domain/views/occurrence-text';
 import { useCalendar, useCalendarColor } from '@/hooks/use-calendar';
-import { useIs24HourClock } from '@/hooks/use-device';
+import { useHasLargeText, useIs24HourClock } from '@/hooks/use-device';
 import { useOpenEvent } from '@/hooks/use-open-event';
 import { t } from '@/locales/i18n';
 import { RADII } from '@/styles/tokens';
@@ -33,6 +33,7 @@ export function SearchHitRow({ hit, query, date, isFirst, isLast }: SearchHitRow
   const excerpt = getSearchExcerpt(hit, query) ?? event.location;
   const prefix = getMatchedField(hit, query) === 'notes' ? `${t('search.notesLabel')} ` : '';
   const detail = excerpt ? prefix + excerpt : calendar?.name;
+  const maxDetailLineCount = useHasLargeText() ? 6 : 3;
 
   return (
     <View style={[styles.card, isFirst && styles.first, isLast && styles.last]}>
@@ -51,7 +52,7 @@ export function SearchHitRow({ hit, query, date, isFirst, isLast }: SearchHitRow
           <AppText variant="label">
             <HighlightedText text={event.title} query={query} />
           </AppText>
-          <AppText variant="secondary" numberOfLines={3}>
+          <AppText variant="secondary" numberOfLines={maxDetailLineCount}>
             {detail ? `${time} · ${prefix}` : time}
             {excerpt ? <HighlightedText text={excerpt} query={query} /> : detail}
           </AppText>

@@ -48,7 +48,7 @@ export function LockScreenPreview({ entry: { day, events } }: { entry: WidgetEnt
           <AppText variant="heading" {...TEXT_PROPS}>
             {day.copticDay}
           </AppText>
-          <AppText variant="caption" {...TEXT_PROPS}>
+          <AppText variant="caption" style={styles.month} {...TEXT_PROPS}>
             {day.copticMonth}
           </AppText>
         </View>
@@ -68,6 +68,7 @@ const useStyles = createStylesHook((palette) => ({
   screen: { alignItems: 'center', padding: 16, backgroundColor: palette.primary },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   clock: { fontSize: 60, lineHeight: 72 },
+  month: { fontSize: 10 },
   accessory: {
     height: ACCESSORY_HEIGHT,
     justifyContent: 'center',

@@ -12,13 +12,14 @@ import { WIDGET_KINDS, type WidgetKind } from '@/domain/widgets/widget-kinds';
 import { useCardWidth } from '@/hooks/use-card-width';
 import { useOverlay } from '@/hooks/use-overlay';
 import { t } from '@/locales/i18n';
+import { COMPACT_FONT_SCALE } from '@/styles/tokens';
 import { createFrame } from '@/widgets/frame';
 
 import { WidgetPreview } from './widget-preview';
 
 const SIZES = ['small', 'medium'] as const;
 const GAP = 12;
-const MAX_SIDE = 180;
+const MAX_WIDGET_HEIGHT = 180;
 
 /** Every home screen widget as it would look now. */
 export function WidgetGallery({ entry }: { entry: WidgetEntry | null }): ReactNode {
@@ -26,8 +27,8 @@ export function WidgetGallery({ entry }: { entry: WidgetEntry | null }): ReactNo
   const { requestPin } = useServices().widgets;
   const { showToast } = useOverlay();
   const [size, setSize] = useState<(typeof SIZES)[number]>('small');
-  const side = Math.min(Math.floor((useCardWidth() - 3 * GAP) / 2), MAX_SIDE);
-  const frame = createFrame(size === 'small' ? side : 2 * side + GAP, side, 1);
+  const height = Math.min(Math.floor((useCardWidth() - 3 * GAP) / 2), MAX_WIDGET_HEIGHT);
+  const frame = createFrame(size === 'small' ? height : 2 * height + GAP, height, 1);
 
   async function addWidget(kind: WidgetKind): Promise<void> {
     const isAccepted = await requestPin?.(kind).catch(() => false);
@@ -49,7 +50,11 @@ export function WidgetGallery({ entry }: { entry: WidgetEntry | null }): ReactNo
             return (
               <View key={kind} style={[styles.cell, { width: frame.width }]}>
                 <WidgetPreview kind={kind} entry={entry} frame={frame} />
-                <AppText variant="smallLabel" style={styles.name}>
+                <AppText
+                  variant="smallLabel"
+                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                  style={styles.name}
+                >
                   {name}
                 </AppText>
                 {requestPin && (

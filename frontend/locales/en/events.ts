@@ -17,7 +17,7 @@ export const events = {
   endBeforeStart: 'The event can’t end before it starts.',
   timeZone: {
     label: 'Time zone',
-    search: 'Search cities or countries',
+    search: 'City or country',
     noResults: 'No time zone matches. Try the country or its largest city.',
     device: 'This phone',
     localStart: 'Starts {{date}} at {{time}} where you are.',
@@ -25,7 +25,7 @@ export const events = {
   repeat: {
     label: 'Repeat',
     customise: 'Custom…',
-    customiseHint: 'Choose the interval, the days and when it ends',
+    customiseHint: 'How often, and until when',
     importedNote: 'This repeat came from another app. It is kept unless you choose another.',
     every: 'Every',
     interval: 'Interval',
@@ -106,7 +106,7 @@ export const events = {
   failure: {
     save: {
       title: 'The event couldn’t be saved',
-      message: 'What you entered is still here. Free some space on this phone and save again.',
+      message: 'Free some space on this phone and save again.',
     },
     delete: {
       title: 'The event couldn’t be deleted',
@@ -119,7 +119,7 @@ export const events = {
     calendar: 'Not saved yet. Choose a calendar.',
   },
   removed: {
-    title: 'This event was removed while you had it open',
+    title: 'This event has just been removed',
     message: 'Save to keep it as a new event.',
   },
   notFound: 'Event not found',
