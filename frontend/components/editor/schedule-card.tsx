@@ -3,8 +3,7 @@ import { type ReactNode, useRef } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 
 import { Card } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
-import { Toggle } from '@/components/ui/toggle';
+import { ToggleRow } from '@/components/ui/toggle-row';
 import { useStores } from '@/context/runtime';
 import {
   createDefaultSchedule,
@@ -53,10 +52,11 @@ export function ScheduleCard(): ReactNode {
 
   return (
     <Card>
-      <ListRow
+      <ToggleRow
         icon="time-outline"
-        title={t('events.allDay')}
-        trailing={<Toggle label={t('events.allDay')} value={allDay} onChange={toggleAllDay} />}
+        label={t('events.allDay')}
+        value={allDay}
+        onChange={toggleAllDay}
       />
       <EndpointRow
         endpoint="start"

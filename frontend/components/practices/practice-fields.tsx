@@ -4,10 +4,9 @@ import { Controller, type UseFormReturn, useWatch } from 'react-hook-form';
 import { ReminderSection } from '@/components/reminders/reminder-section';
 import { Card } from '@/components/ui/card';
 import { FieldError } from '@/components/ui/field-error';
-import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { TextField } from '@/components/ui/text-field';
-import { Toggle } from '@/components/ui/toggle';
+import { ToggleRow } from '@/components/ui/toggle-row';
 import { WeekdayPicker } from '@/components/ui/weekday-picker';
 import { MAX_PRACTICE_NAME_LENGTH, type PracticeContent } from '@/domain/practices/practice';
 import {
@@ -100,17 +99,12 @@ export function PracticeFields({ form, isNew }: PracticeFieldsProps): ReactNode 
           name="active"
           render={({ field: { value, onChange } }) => (
             <Card>
-              <ListRow
+              <ToggleRow
                 icon="pause-circle-outline"
-                title={t('practices.form.pause')}
+                label={t('practices.form.pause')}
                 subtitle={t('practices.form.pauseNote')}
-                trailing={
-                  <Toggle
-                    label={t('practices.form.pause')}
-                    value={!value}
-                    onChange={(isPaused) => onChange(!isPaused)}
-                  />
-                }
+                value={!value}
+                onChange={(isPaused) => onChange(!isPaused)}
               />
             </Card>
           )}

@@ -4,7 +4,7 @@ import { TimeChip } from '@/components/ui/date-time-chips';
 import type { IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { Toggle } from '@/components/ui/toggle';
+import { ToggleRow } from '@/components/ui/toggle-row';
 import type { TimeOfDay } from '@/domain/dates/wall-time';
 import {
   useNotificationProblem,
@@ -45,11 +45,7 @@ export function ReminderSection({
 
   return (
     <Section title={title}>
-      <ListRow
-        icon={icon}
-        title={switchLabel}
-        trailing={<Toggle label={switchLabel} value={time !== null} onChange={toggleReminder} />}
-      />
+      <ToggleRow icon={icon} label={switchLabel} value={time !== null} onChange={toggleReminder} />
       {time !== null && (
         <ListRow
           icon="time-outline"

@@ -4,7 +4,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { Toggle } from '@/components/ui/toggle';
+import { ToggleRow } from '@/components/ui/toggle-row';
 import { useAppStore, useServices, useStores } from '@/context/runtime';
 import { selectLocalRecords } from '@/domain/backup/backup-file';
 import { useToday } from '@/hooks/use-device';
@@ -45,17 +45,12 @@ export function BackupFileSection(): ReactNode {
             subtitle={t('transfer.backup.file.accountMessage')}
           />
         )}
-        <ListRow
+        <ToggleRow
           icon="flame-outline"
-          title={t('transfer.backup.practices.title')}
+          label={t('transfer.backup.practices.title')}
           subtitle={t('transfer.backup.practices.message')}
-          trailing={
-            <Toggle
-              label={t('transfer.backup.practices.title')}
-              value={includesPractices}
-              onChange={setIncludesPractices}
-            />
-          }
+          value={includesPractices}
+          onChange={setIncludesPractices}
         />
         {hasUnreadableData && (
           <Banner

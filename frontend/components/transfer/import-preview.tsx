@@ -7,7 +7,7 @@ import { IconBadge } from '@/components/ui/icon-badge';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { Sheet } from '@/components/ui/sheet';
-import { Toggle } from '@/components/ui/toggle';
+import { ToggleRow } from '@/components/ui/toggle-row';
 import { useAppStore } from '@/context/runtime';
 import { planImport } from '@/domain/ics/import-plan';
 import type { ImportForm } from '@/hooks/use-import-form';
@@ -79,17 +79,12 @@ export function ImportPreview({ header, file, form }: ImportPreviewProps): React
       <ImportDestination form={form} />
       {otherCalendarCount > 0 && (
         <Card>
-          <ListRow
+          <ToggleRow
             icon="copy-outline"
-            title={t('transfer.import.copies.label')}
+            label={t('transfer.import.copies.label')}
             subtitle={t('transfer.import.copies.message', { count: otherCalendarCount })}
-            trailing={
-              <Toggle
-                label={t('transfer.import.copies.label')}
-                value={form.options.allowsCopies}
-                onChange={form.setAllowsCopies}
-              />
-            }
+            value={form.options.allowsCopies}
+            onChange={form.setAllowsCopies}
           />
         </Card>
       )}
