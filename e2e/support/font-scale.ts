@@ -14,6 +14,10 @@ export async function applyFontScale(page, fontScale) {
       return Infinity;
     }
 
+    const getScrollRange = (element) => element.scrollHeight - element.clientHeight;
+    const scrollPositions = [...document.querySelectorAll('div')]
+      .filter((element) => element.scrollTop > 0)
+      .map((element) => ({ element, fraction: element.scrollTop / getScrollRange(element) }));
     const texts = [...document.querySelectorAll('[dir="auto"], [dir="auto"] span')].map(
       (element) => {
         const { fontSize, lineHeight } = getComputedStyle(element);
@@ -24,6 +28,9 @@ export async function applyFontScale(page, fontScale) {
       const multiplier = Math.min(scale, findMultiplierLimit(element));
       element.style.fontSize = `${fontSize * multiplier}px`;
       if (lineHeight) element.style.lineHeight = `${lineHeight * multiplier}px`;
+    }
+    for (const { element, fraction } of scrollPositions) {
+      element.scrollTop = fraction * getScrollRange(element);
     }
   }, fontScale);
 }

@@ -13,7 +13,7 @@ import { useCalendar, useCalendarColor } from '@/hooks/use-calendar';
 import { useHasLargeText, useIs24HourClock } from '@/hooks/use-device';
 import { useOpenEvent } from '@/hooks/use-open-event';
 import { t } from '@/locales/i18n';
-import { RADII } from '@/styles/tokens';
+import { CARD_ROW, RADII } from '@/styles/tokens';
 
 import { HighlightedText } from './highlighted-text';
 
@@ -73,13 +73,7 @@ const useStyles = createStylesHook((palette) => ({
   },
   first: { borderTopWidth: 1, borderTopStartRadius: RADII.card, borderTopEndRadius: RADII.card },
   last: { borderBottomStartRadius: RADII.card, borderBottomEndRadius: RADII.card },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-  },
+  row: { ...CARD_ROW, gap: 10 },
   colorBar: { width: 4, alignSelf: 'stretch', borderRadius: 2 },
   text: { flex: 1 },
 }));

@@ -79,5 +79,5 @@ const useStyles = createStylesHook((palette) => ({
   },
   contentWithAction: { paddingBottom: 0 },
   text: { flex: 1 },
-  action: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  action: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingVertical: 10 },
 }));

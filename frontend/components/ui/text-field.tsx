@@ -52,7 +52,9 @@ export function TextField({
         />
         {trailing}
       </View>
-      <FieldError message={error} />
+      <View style={icon && styles.errorIndent}>
+        <FieldError message={error} />
+      </View>
     </View>
   );
 }
@@ -70,5 +72,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: { minHeight: 100, textAlignVertical: 'top' },
+  errorIndent: { paddingStart: 32 },
   multilineIcon: { alignSelf: 'flex-start', paddingTop: 14 },
 });
