@@ -17,6 +17,7 @@ import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useRequest } from '@/hooks/use-request';
 import { t } from '@/locales/i18n';
 import { captureResult } from '@/stores/account/result';
+import { COMPACT_FONT_SCALE } from '@/styles/tokens';
 
 import type { ScreenProps } from '../stack';
 
@@ -63,6 +64,7 @@ export function CalendarFormScreen({ navigation, route }: ScreenProps<'CalendarF
           control={control}
           name="name"
           variant="heading"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           label={t('calendars.form.name')}
           limit={LIMITS.calendarNameLength}
         />

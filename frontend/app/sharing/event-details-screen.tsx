@@ -1,8 +1,8 @@
 import type { EventRecord } from '@nofri/contracts/event';
 import { type ReactNode, useState } from 'react';
 
-import { BusyIndicator } from '@/components/account/busy-indicator';
 import { EventDetails } from '@/components/events/event-details';
+import { BusyIndicator } from '@/components/ui/busy-indicator';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { StackHeader } from '@/components/ui/headers';

@@ -83,5 +83,5 @@ test('discarding all unsaved changes asks first', async () => {
   expect(screen.getByText('Swim')).toBeVisible();
   await pressControl('Discard all');
   await pressControl('Discard for good');
-  expect(screen.getByText('Nothing left here')).toBeVisible();
+  expect(screen.getByText('Nothing to review')).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { useAppStore } from '@/context/runtime';
+import { formatEmail } from '@/domain/sharing/email-text';
 import { useOverlay } from '@/hooks/use-overlay';
 import { useRequest } from '@/hooks/use-request';
 import { t } from '@/locales/i18n';
@@ -39,7 +40,7 @@ export function EmailCodeStep({
       <FormIntro
         icon="mail-outline"
         title={t('account.emailCode.title')}
-        message={t('account.emailCode.message', { email })}
+        message={t('account.emailCode.message', { email: formatEmail(email) })}
       />
       <CodeForm
         key={resendCount}

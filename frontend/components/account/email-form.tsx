@@ -9,6 +9,7 @@ import { TextField } from '@/components/ui/text-field';
 import { useAppStore } from '@/context/runtime';
 import { useRequest } from '@/hooks/use-request';
 import { t } from '@/locales/i18n';
+import { COMPACT_FONT_SCALE } from '@/styles/tokens';
 
 import { FailureBanner } from './failure-banner';
 
@@ -47,6 +48,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNo
           autoComplete="email"
           autoCorrect={false}
           enterKeyHint="send"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           value={value}
           onChangeText={(text) => {
             onChange(text);

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { BusyIndicator } from '@/components/ui/busy-indicator';
 import { ListRow } from '@/components/ui/list-row';
 import { useStores } from '@/context/runtime';
+import { formatEmail } from '@/domain/sharing/email-text';
 import { useOverlay } from '@/hooks/use-overlay';
 import { useRequest } from '@/hooks/use-request';
 import { t } from '@/locales/i18n';
@@ -33,8 +35,9 @@ export function SignOutRow({ email }: { email: string | null }): ReactNode {
     <ListRow
       icon="log-out-outline"
       title={t('account.signOut.action')}
-      subtitle={email ?? undefined}
+      subtitle={email ? formatEmail(email) : undefined}
       disabled={isBusy}
+      trailing={isBusy && <BusyIndicator />}
       onPress={confirmSignOut}
     />
   );

@@ -17,8 +17,10 @@ interface ColorPickerProps {
 }
 
 export function ColorPicker({ value, onChange }: ColorPickerProps): ReactNode {
-  const rowCount = useCardWidth() >= COLOR_NAMES.length * TOUCH_TARGET ? 1 : 2;
-  const width = `${(100 * rowCount) / COLOR_NAMES.length}%` as const;
+  const cardWidth = useCardWidth();
+  const rowCount = cardWidth >= COLOR_NAMES.length * TOUCH_TARGET ? 1 : 2;
+  // Rounded down, since Yoga wraps the last item if fractional widths sum to more than the row.
+  const width = Math.floor((cardWidth * rowCount) / COLOR_NAMES.length);
   return (
     <View role="radiogroup" aria-label={t('calendars.color')} style={styles.group}>
       {COLOR_NAMES.map((name) => {
@@ -42,7 +44,7 @@ export function ColorPicker({ value, onChange }: ColorPickerProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 2, paddingVertical: 6 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', paddingVertical: 6 },
   target: { height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   checkmark: { position: 'absolute' },
 });

@@ -2,9 +2,9 @@ import { LIMITS } from '@nofri/contracts/limits';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BusyIndicator } from '@/components/account/busy-indicator';
 import { FailureBanner } from '@/components/account/failure-banner';
 import { AppText } from '@/components/ui/app-text';
+import { BusyIndicator } from '@/components/ui/busy-indicator';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Touchable } from '@/components/ui/touchable';
@@ -94,11 +94,8 @@ export function InviteCard({ calendar }: { calendar: CalendarRecord }): ReactNod
   }
   return (
     <Section title={title}>
-      {calendar.memberUids.length >= LIMITS.memberCount ? (
-        <InviteNotice type="full" />
-      ) : (
-        <InviteCode invite={invite} calendarName={calendar.name} />
-      )}
+      {calendar.memberUids.length >= LIMITS.memberCount && <InviteNotice type="full" />}
+      <InviteCode invite={invite} calendarName={calendar.name} />
       <View style={styles.actions}>
         <InviteAction
           label={t('sharing.invite.issue')}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { BusyIndicator } from '@/components/ui/busy-indicator';
 import { ListRow } from '@/components/ui/list-row';
 import { useAppStore } from '@/context/runtime';
 import type { CalendarRecord } from '@/domain/calendars/calendar-record';
@@ -13,7 +14,7 @@ export function LeaveCalendarRow({ calendar }: { calendar: CalendarRecord }): Re
   const { id, name } = calendar;
   const leaveCalendar = useAppStore('sharing', (state) => state.leaveCalendar);
   const { requestConfirmation, showToast } = useOverlay();
-  const { runRequest } = useRequest('toast');
+  const { isBusy, runRequest } = useRequest('toast');
 
   async function confirmLeaving(): Promise<void> {
     const [, successor] = listMembers(calendar);
@@ -39,6 +40,8 @@ export function LeaveCalendarRow({ calendar }: { calendar: CalendarRecord }): Re
       isDestructive
       icon="exit-outline"
       title={t('sharing.leave.action')}
+      disabled={isBusy}
+      trailing={isBusy && <BusyIndicator />}
       onPress={confirmLeaving}
     />
   );

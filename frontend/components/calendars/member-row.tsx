@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BusyIndicator } from '@/components/account/busy-indicator';
-import { AppText } from '@/components/ui/app-text';
 import { Avatar } from '@/components/ui/avatar';
+import { BusyIndicator } from '@/components/ui/busy-indicator';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { useAppStore } from '@/context/runtime';
@@ -59,17 +58,14 @@ function RemoveMemberButton({ calendar, member }: MemberRowProps): ReactNode {
 
 export function MemberRow({ calendar, member }: MemberRowProps): ReactNode {
   const { uid, displayName: name, role } = member;
+  const isOwner = role === 'owner';
+  const canRemove = !isOwner && canManageCalendar(calendar);
   return (
     <ListRow
       leading={<Avatar name={name} />}
       title={uid === calendar.accountUid ? t('sharing.members.self', { name }) : name}
-      trailing={
-        role === 'owner' ? (
-          <AppText variant="secondary">{t('sharing.members.owner')}</AppText>
-        ) : (
-          canManageCalendar(calendar) && <RemoveMemberButton calendar={calendar} member={member} />
-        )
-      }
+      value={isOwner ? t('sharing.members.owner') : undefined}
+      trailing={canRemove && <RemoveMemberButton calendar={calendar} member={member} />}
     />
   );
 }

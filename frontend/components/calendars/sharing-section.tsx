@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 
-import { BusyIndicator } from '@/components/account/busy-indicator';
+import { BusyIndicator } from '@/components/ui/busy-indicator';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { useAppStore } from '@/context/runtime';

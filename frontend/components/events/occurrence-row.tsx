@@ -54,14 +54,16 @@ export function OccurrenceRow({ occurrence, date }: OccurrenceRowProps): ReactNo
         </AppText>
         {syncDetails.length > 0 && <AppText variant="secondary">{syncDetails.join(' · ')}</AppText>}
       </View>
-      {(isPending || event.reminders.length > 0) && (
-        <Icon
-          name={isPending ? 'cloud-upload-outline' : 'notifications-outline'}
-          size={17}
-          color="textSecondary"
-        />
-      )}
-      {assigneeNames.length > 0 && <AssigneeAvatars names={assigneeNames} />}
+      <View style={styles.markers}>
+        {(isPending || event.reminders.length > 0) && (
+          <Icon
+            name={isPending ? 'cloud-upload-outline' : 'notifications-outline'}
+            size={17}
+            color="textSecondary"
+          />
+        )}
+        {assigneeNames.length > 0 && <AssigneeAvatars names={assigneeNames} />}
+      </View>
     </Touchable>
   );
 }
@@ -77,4 +79,5 @@ const styles = StyleSheet.create({
   },
   colorBar: { width: 4, alignSelf: 'stretch', borderRadius: 2 },
   text: { flex: 1 },
+  markers: { alignItems: 'flex-end', gap: 6 },
 });

@@ -26,7 +26,7 @@ export const account = {
   },
   emailCode: {
     title: 'Check your email',
-    message: 'We sent a code to {{email}}. It works for 10 minutes.',
+    message: 'We sent a code to\n{{email}}.\nIt works for 10\u00A0minutes.',
     label: 'Sign-in code',
     resend: 'Send a new code',
     resent: 'A new code is on its way. The earlier one no longer works.',
@@ -40,9 +40,9 @@ export const account = {
   },
   displayName: {
     title: 'What should we call you?',
-    message: 'Members of your shared calendars see this name, and never your email address.',
+    message: 'Members of your shared calendars see this name, never your email address.',
     label: 'Display name',
-    missing: 'Not chosen',
+    missing: 'Not set',
   },
   upload: {
     title: 'Sync your calendars?',
@@ -77,8 +77,8 @@ export const account = {
       failed: 'Couldn’t sync',
       signInRequired: 'Sync paused',
     },
-    pendingCount_one: '{{count}} change pending',
-    pendingCount_other: '{{count, number}} changes pending',
+    pendingCount_one: '{{count}}\u00A0change pending',
+    pendingCount_other: '{{count, number}}\u00A0changes pending',
   },
   expired: {
     title: 'Sign in again to keep syncing',
@@ -92,7 +92,7 @@ export const account = {
     pendingTitle_one: '{{count}} change hasn’t synced yet',
     pendingTitle_other: '{{count, number}} changes haven’t synced yet',
     pendingMessage:
-      'If you sign out now, your synced and shared calendars leave this phone. What hasn’t synced is kept here, hidden, and sent when you next sign in to this account.',
+      'Your synced and shared calendars will leave this phone. Anything that hasn’t synced is kept, and sent when you next sign in to this account here.',
     pendingConfirm: 'Keep changes and sign out',
     cancel: 'Stay signed in',
   },
@@ -102,10 +102,10 @@ export const account = {
     profile: 'Your account and your synced calendars are deleted from every device.',
     membership: 'You leave your shared calendars. Events you added stay there, with your name.',
     ownership:
-      'A shared calendar you own passes to the member who joined first, or is deleted if there is none.',
-    local: 'Your practices, and calendars that are only on this phone, stay.',
+      'A shared calendar you own passes to the member who joined first. If you’re its only member, it’s deleted.',
+    local: 'You keep your practices and any calendars that are only on this phone.',
     keepCopy: 'Keep a copy on this phone',
-    keepCopyHint: 'Of your synced and shared calendars',
+    keepCopyHint: 'Your synced and shared calendars',
     submit: 'Delete my account',
     title: 'Delete your account?',
     withCopy: 'A copy of its calendars will stay on this phone. This can’t be undone.',

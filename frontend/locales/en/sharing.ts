@@ -20,8 +20,8 @@ export const sharing = {
   },
   notify: 'Tell me about new events',
   pushStatus: {
-    unavailable: 'This version of Nofri can’t receive them',
-    failed: 'Nofri couldn’t check this, and will try again',
+    unavailable: 'Unavailable in this version of Nofri',
+    failed: 'Couldn’t check notifications. Nofri will try again.',
   },
   invite: {
     title: 'Invite',
@@ -37,13 +37,13 @@ export const sharing = {
     issue: 'New code',
     replace: {
       title: 'Replace this code?',
-      message: 'It will stop working. Members who have joined stay.',
+      message: 'The old code will stop working. Current members aren’t affected.',
       confirm: 'Replace code',
     },
     revoke: {
       action: 'Revoke',
       title: 'Revoke this code?',
-      message: 'Nobody can join until you make a new code. Members who have joined stay.',
+      message: 'Nobody can join until you make a new code. Current members aren’t affected.',
       confirm: 'Revoke code',
     },
     none: { title: 'No invite code', message: 'Make one to invite someone. It works for 7 days.' },
@@ -61,7 +61,7 @@ export const sharing = {
     byLink: {
       title: 'Join this calendar?',
       message:
-        'You’ve opened an invite. If you join, the calendar’s members will see your name and the events you add to it.',
+        'You’ve opened an invite. If you join, members will see your name and the events you add.',
     },
     label: 'Invite code',
     submit: 'Join',
@@ -75,7 +75,7 @@ export const sharing = {
     remove: 'Remove {{name}}',
     removeTitle: 'Remove {{name}}?',
     removeMessage:
-      'They joined on {{date}}. The events they added stay, and the invite code will stop working.',
+      'They joined on {{date}}. They’ll lose access to this calendar, but the events they added will stay. The invite code will stop working.',
     removeConfirm: 'Remove member',
     removed: '{{name}} was removed',
   },
@@ -92,8 +92,8 @@ export const sharing = {
     addedBySelf: 'Added by you',
     assignedTo: 'Assigned to {{names}}',
     pending: 'Pending',
-    readOnly: 'Only they can change it.',
-    assignedReminders: 'For whoever added it and those assigned',
+    readOnly: 'Only the person who added it can edit it',
+    assignedReminders: 'Only for the person who added it and anyone assigned',
     remove: 'Remove event',
     removeTitle: 'Remove “{{title}}”?',
     removeMessage: 'It will be removed for every member. This can’t be undone.',
@@ -118,7 +118,7 @@ export const sharing = {
     discardMessage: 'There is no other copy. This can’t be undone.',
     discardConfirm: 'Discard for good',
     empty: {
-      title: 'Nothing left here',
+      title: 'Nothing to review',
       message: 'If a change can’t reach its calendar, it’s kept here for you.',
     },
   },
