@@ -4,7 +4,16 @@ import { ActivityIndicator } from 'react-native';
 import { usePalette } from '@/context/theme';
 import { t } from '@/locales/i18n';
 
-export function BusyIndicator({ height }: { height?: number }): ReactNode {
+interface BusyIndicatorProps {
+  label?: string;
+  width?: number;
+  height?: number;
+}
+
+export function BusyIndicator({
+  label = t('common.loading'),
+  ...size
+}: BusyIndicatorProps): ReactNode {
   const { link } = usePalette();
-  return <ActivityIndicator aria-label={t('common.loading')} color={link} style={{ height }} />;
+  return <ActivityIndicator aria-label={label} color={link} style={size} />;
 }
