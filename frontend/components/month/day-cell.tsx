@@ -48,6 +48,7 @@ export const DayCell = memo(function DayCell({
   const styles = useStyles();
   const cell = buildMonthCell(date, system);
   const fastIcon = FAST_ICONS[cell.fast];
+  const monthSuffix = showsMonthName ? `\u00A0${cell.otherMonthName}` : '';
   const phrases = [
     isToday && t('common.today'),
     cell.description,
@@ -78,10 +79,7 @@ export const DayCell = memo(function DayCell({
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={[styles.otherDate, cell.hasFeast && styles.feastText]}
       >
-        {showsMonthName
-          ? `${cell.otherDayNumber}\u00A0${cell.otherMonthName}`
-          : cell.otherDayNumber}
-        {'\n'}
+        {`${cell.otherDayNumber}${monthSuffix}\n`}
         {eventCount > 0 &&
           dotColors.split(' ').map((color, index) => (
             <Text key={index} style={[styles.dot, { color }]}>
