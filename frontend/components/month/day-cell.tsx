@@ -25,6 +25,7 @@ const describeEventCount = memoize((count: number) => t('calendar.eventCount', {
 /** Every prop is a primitive or stable, so a cell renders again only when its own day changes. */
 interface DayCellProps {
   date: IsoDate;
+  width: number;
   system: CalendarSystem;
   isToday: boolean;
   showsMonthName: boolean;
@@ -37,6 +38,7 @@ interface DayCellProps {
 
 export const DayCell = memo(function DayCell({
   date,
+  width,
   system,
   isToday,
   showsMonthName,
@@ -64,6 +66,7 @@ export const DayCell = memo(function DayCell({
       onPress={(event) => tapHandlers.endTap(date, event)}
       style={({ pressed }) => [
         styles.cell,
+        { width },
         fastIcon && styles.fastCell,
         cell.hasFeast && styles.feastCell,
         pressed && styles.pressedCell,
@@ -97,7 +100,7 @@ export const DayCell = memo(function DayCell({
 });
 
 const useStyles = createStylesHook((palette) => ({
-  cell: { flex: 1, alignItems: 'center', paddingTop: 7 },
+  cell: { alignItems: 'center', paddingTop: 7 },
   fastCell: { backgroundColor: palette.fastBackground },
   feastCell: { backgroundColor: palette.feastBackground },
   pressedCell: { backgroundColor: palette.border },

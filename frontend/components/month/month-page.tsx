@@ -9,6 +9,7 @@ import { toCopticDate } from '@/domain/church/coptic-date';
 import type { DateRange, IsoDate } from '@/domain/dates/iso-date';
 import { groupOccurrencesByDate } from '@/domain/events/occurrences';
 import { buildMonthRows } from '@/domain/views/month-cells';
+import { useCardWidth } from '@/hooks/use-card-width';
 import { useFirstWeekday, useTextRelativeWidth, useToday } from '@/hooks/use-device';
 import { useDoubleTap } from '@/hooks/use-double-tap';
 import { useOccurrences } from '@/hooks/use-occurrences';
@@ -31,11 +32,14 @@ export const MonthPage = memo(function MonthPage(month: DateRange): ReactNode {
   const goToDate = useAppStore('view', (state) => state.goToDate);
   const showsMonthName = useTextRelativeWidth() >= MONTH_NAME_MIN_WIDTH;
   const isLittleMonth = system === 'coptic' && toCopticDate(month.startDate).month === 13;
+  const cellWidth = useCardWidth() / 7;
   const rows = buildMonthRows(month, useFirstWeekday());
   const occurrencesByDate = groupOccurrencesByDate(
     useOccurrences(month.startDate, month.endDate),
     month,
   );
+
+  const firstRowIndent = { paddingStart: rows[0].findIndex(Boolean) * cellWidth };
 
   const addEvent = useCallback(
     (date: IsoDate) => navigation.navigate('EventEditor', { date }),
@@ -44,8 +48,8 @@ export const MonthPage = memo(function MonthPage(month: DateRange): ReactNode {
   const openDay = useCallback((date: IsoDate) => goToDate(date, 'day'), [goToDate]);
   const tapHandlers = useDoubleTap(addEvent, openDay);
 
-  function renderCell(date: IsoDate | null, columnIndex: number): ReactNode {
-    if (!date) return <View key={columnIndex} style={styles.fill} />;
+  function renderCell(date: IsoDate | null): ReactNode {
+    if (!date) return null;
     const occurrences = occurrencesByDate.get(date) ?? [];
     const dotColors = occurrences
       .slice(0, MAX_DOT_COUNT)
@@ -56,6 +60,7 @@ export const MonthPage = memo(function MonthPage(month: DateRange): ReactNode {
       <DayCell
         key={date}
         date={date}
+        width={cellWidth}
         system={system}
         isToday={date === today}
         showsMonthName={showsMonthName}
@@ -70,7 +75,7 @@ export const MonthPage = memo(function MonthPage(month: DateRange): ReactNode {
   return (
     <View style={styles.fill}>
       {rows.map((row, rowIndex) => (
-        <View key={rowIndex} style={[styles.row, rowIndex > 0 && styles.divider]}>
+        <View key={rowIndex} style={[styles.row, rowIndex > 0 ? styles.divider : firstRowIndent]}>
           {row.map(renderCell)}
         </View>
       ))}
